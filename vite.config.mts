@@ -1,0 +1,8 @@
+import { defineConfig } from 'vite';
+import { reactNativeWeb } from './scripts/reactNativeWeb.mts';
+
+export default defineConfig({
+  root: 'web',
+  plugins: [reactNativeWeb()],
+  build: { outDir: '../dist', emptyOutDir: true },
+});
