@@ -1,0 +1,56 @@
+import { exact, sum, type Exact } from './exact';
+import { RULES } from './rules';
+import { readNumber, type DecimalMark, type Reading } from './typedNumber';
+
+const UNITS = [
+  { seconds: 86_400, names: /^(d|days?|д)$/ },
+  { seconds: 3600, names: /^(h|hrs?|hours?|std|ч)$/ },
+  { seconds: 60, names: /^(m|mins?|minutes?|м|мин)$/ },
+  { seconds: 1, names: /^(s|secs?|seconds?|с|сек)$/ },
+];
+const HOURS = 1;
+
+function fromClock(text: string): Exact | null {
+  const [, hours, minutes = '0', seconds = '0'] =
+    /^(\d+):([0-5]?\d)?(?::([0-5]?\d))?(?: ?h)?$/.exec(text) ?? [];
+  return hours ? exact(hours).times(60).plus(minutes).times(60).plus(seconds) : null;
+}
+
+/** A bare number is hours, or the next smaller unit after another, as in "1h 30". */
+function fromUnits(text: string, mark: DecimalMark): Exact | null {
+  const parts: Exact[] = [];
+  let previous = -1;
+  let rest = text;
+  while (rest) {
+    const [whole, digits = '', name] = /^([.,]?\d[\d.,]*) ?([a-zа-я]*)[., ]*/.exec(rest) ?? [];
+    const implied = previous < 0 ? HOURS : previous + 1;
+    const index = name ? UNITS.findIndex(unit => unit.names.test(name)) : implied;
+    const unit = UNITS[index];
+    const amount = readNumber(digits, mark, RULES.money);
+    rest = rest.slice(whole?.length);
+    if (!whole || !unit || index <= previous || 'fault' in amount || (!name && rest)) {
+      return null;
+    }
+    parts.push(exact(amount.value ?? 0).times(unit.seconds));
+    previous = index;
+  }
+  return sum(parts);
+}
+
+/** Reads "1.5", "1:30" or "1h 30m" as seconds. */
+export function readDuration(typed: string, mark: DecimalMark): Reading {
+  const text = typed.trim().toLowerCase().replace(/\s+/g, ' ');
+  if (text === '') {
+    return { value: null };
+  }
+  if (/^[-−–]/.test(text)) {
+    return { fault: 'negative' };
+  }
+  const seconds = text.includes(':') ? fromClock(text) : fromUnits(text, mark);
+  if (!seconds) {
+    return { fault: 'notTime' };
+  }
+  return seconds.compare(RULES.seconds.max) > 0
+    ? { fault: 'tooLarge' }
+    : { value: seconds.toDecimal(RULES.seconds.places) };
+}

@@ -1,0 +1,76 @@
+import { exact, ONE, percent, sum, type Exact, type Numeric } from '../numbers/exact';
+import type { Fees, Pricing, Tax } from '../records/calculationFields';
+
+export interface SaleTerms {
+  places: number;
+  quantity: number;
+  fees: Fees;
+  tax: Tax;
+  discountPct: Numeric;
+}
+
+export interface Price {
+  listUnitPrice: Exact;
+  unitPrice: Exact;
+  subtotal: Exact;
+  tax: Exact;
+  fees: Exact;
+  total: Exact;
+  /** Null while the cost is unknown. */
+  profit: Exact | null;
+}
+
+export function fixedFees({ fees, quantity, places }: SaleTerms): Exact {
+  return exact(fees.feePerPiece).times(quantity).plus(fees.feePerOrder).round(places);
+}
+
+/** The share of the subtotal that is left after percent fees and tax. */
+export function keptShare({ fees, tax }: SaleTerms): Exact {
+  const fee = percent(exact(fees.marketplacePct).plus(fees.acquiringPct));
+  const rate = percent(tax.pct);
+  switch (tax.kind) {
+    case 'share':
+      return ONE.minus(fee).minus(rate);
+    case 'included':
+      return ONE.over(ONE.plus(rate)).minus(fee);
+    case 'added':
+      return ONE.minus(fee.times(ONE.plus(rate)));
+  }
+}
+
+/** Null where the mode needs a value or a cost that is not there. */
+export function listUnitPriceFor(
+  { mode, value }: Pricing,
+  cost: Exact | null,
+  terms: SaleTerms,
+): Exact | null {
+  if (value === null) {
+    return null;
+  }
+  if (mode === 'manual') {
+    return exact(value).round(terms.places);
+  }
+  const wholeJob =
+    mode === 'markup'
+      ? cost?.times(ONE.plus(percent(value)))
+      : cost?.plus(value).plus(fixedFees(terms)).over(keptShare(terms));
+  return wholeJob?.over(terms.quantity).round(terms.places) ?? null;
+}
+
+/** Everything that follows from one piece's list price. */
+export function priceAt(listUnitPrice: Exact, cost: Exact | null, terms: SaleTerms): Price {
+  const { places } = terms;
+  const rate = percent(terms.tax.pct);
+  const unitPrice = listUnitPrice.times(ONE.minus(percent(terms.discountPct))).round(places);
+  const subtotal = unitPrice.times(terms.quantity);
+  const taxShare = terms.tax.kind === 'included' ? rate.over(ONE.plus(rate)) : rate;
+  const tax = subtotal.times(taxShare).round(places);
+  const total = terms.tax.kind === 'added' ? subtotal.plus(tax) : subtotal;
+  const fees = sum([
+    total.times(percent(terms.fees.marketplacePct)).round(places),
+    total.times(percent(terms.fees.acquiringPct)).round(places),
+    fixedFees(terms),
+  ]);
+  const profit = cost && total.minus(tax).minus(fees).minus(cost);
+  return { listUnitPrice, unitPrice, subtotal, tax, fees, total, profit };
+}

@@ -1,0 +1,28 @@
+import type { Pricing } from '../records/calculationFields';
+import { costJob, type Cost, type CostInput } from './cost';
+import { keptShare, listUnitPriceFor, priceAt, type Price, type SaleTerms } from './price';
+
+export interface PriceInput extends CostInput, SaleTerms {
+  pricing: Pricing;
+}
+
+/** Why there is no price. */
+export type PriceProblem = 'nothingKept' | 'noValue' | 'unknownCost';
+
+export type PricedJob = { cost: Cost } & (
+  { price: Price; problem: null } | { price: null; problem: PriceProblem }
+);
+
+/** The one function that prices a job, for every screen, document and the server. */
+export function priceJob(input: PriceInput): PricedJob {
+  const cost = costJob(input);
+  if (!keptShare(input).isPositive()) {
+    return { cost, price: null, problem: 'nothingKept' };
+  }
+  const list = listUnitPriceFor(input.pricing, cost.total, input);
+  if (!list) {
+    const problem = input.pricing.value === null ? 'noValue' : 'unknownCost';
+    return { cost, price: null, problem };
+  }
+  return { cost, price: priceAt(list, cost.total, input), problem: null };
+}

@@ -1,0 +1,111 @@
+import type { AnyRow, Kind, Row } from './kinds';
+
+/**
+ * Read access to a workshop. Deleted records are left out. Rows and lists keep
+ * their identity until they change, so derived values can be cached by them.
+ * Lists are in no particular order.
+ */
+export interface Records {
+  get<K extends Kind>(kind: K, id: string | null | undefined): Row<K> | undefined;
+  all<K extends Kind>(kind: K): readonly Row<K>[];
+  /** An indexed look-up, such as an order's lines. */
+  where<K extends Kind>(kind: K, field: keyof Row<K> & string, value: string): readonly Row<K>[];
+}
+
+const NO_ROWS: readonly AnyRow[] = [];
+
+class RowGroup {
+  readonly rows = new Map<string, AnyRow>();
+  private cachedList: AnyRow[] | null = null;
+
+  set(id: string, row: AnyRow | undefined): void {
+    if (row) {
+      this.rows.set(id, row);
+    } else {
+      this.rows.delete(id);
+    }
+    this.cachedList = null;
+  }
+
+  list(): readonly AnyRow[] {
+    return (this.cachedList ??= Array.from(this.rows.values()));
+  }
+}
+
+type Index = Map<unknown, RowGroup>;
+
+function groupIn(index: Index, value: unknown): RowGroup {
+  let group = index.get(value);
+  if (!group) {
+    group = new RowGroup();
+    index.set(value, group);
+  }
+  return group;
+}
+
+class Table {
+  readonly everything = new RowGroup();
+  version = 0;
+  private readonly indexes = new Map<string, Index>();
+
+  set(id: string, row: AnyRow | undefined): void {
+    const before = this.everything.rows.get(id);
+    if (before === row) {
+      return;
+    }
+    this.version += 1;
+    this.everything.set(id, row);
+    this.indexes.forEach((index, field) => {
+      if (before && (!row || before[field] !== row[field])) {
+        groupIn(index, before[field]).set(id, undefined);
+      }
+      if (row) {
+        groupIn(index, row[field]).set(id, row);
+      }
+    });
+  }
+
+  /** Built on first use, then kept up to date. */
+  index(field: string): Index {
+    const known = this.indexes.get(field);
+    if (known) {
+      return known;
+    }
+    const index: Index = new Map();
+    this.everything.rows.forEach((row, id) => groupIn(index, row[field]).set(id, row));
+    this.indexes.set(field, index);
+    return index;
+  }
+}
+
+/** Records held in memory. A write costs what it touches, not what is held. */
+export class RecordSet implements Records {
+  private readonly tables: Partial<Record<Kind, Table>> = {};
+
+  /** A tombstone or `undefined` takes the record out. */
+  set(kind: Kind, id: string, row: AnyRow | undefined): void {
+    this.table(kind).set(id, row?.deleted ? undefined : row);
+  }
+
+  /** Rises whenever a record of this kind changes. */
+  version(kind: Kind): number {
+    return this.table(kind).version;
+  }
+
+  get<K extends Kind>(kind: K, id: string | null | undefined) {
+    return this.table(kind).everything.rows.get(id ?? '') as Row<K> | undefined;
+  }
+
+  all<K extends Kind>(kind: K) {
+    return this.table(kind).everything.list() as readonly Row<K>[];
+  }
+
+  where<K extends Kind>(kind: K, field: keyof Row<K> & string, value: string) {
+    const rows = this.table(kind).index(field).get(value)?.list() ?? NO_ROWS;
+    return rows as readonly Row<K>[];
+  }
+
+  private table(kind: Kind): Table {
+    return (this.tables[kind] ??= new Table());
+  }
+}

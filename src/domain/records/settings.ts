@@ -1,0 +1,15 @@
+import { currencyPlaces } from '../numbers/currency';
+import { SOLE_ID, type Fields } from './kinds';
+import type { Records } from './records';
+
+// Stands in only while a joined workshop's first download is under way.
+const NOT_DOWNLOADED: Fields<'settings'> = { name: '', currency: 'USD' };
+
+export function settingsOf(records: Records): Fields<'settings'> {
+  return records.get('settings', SOLE_ID) ?? NOT_DOWNLOADED;
+}
+
+/** Decimals of the workshop's currency. */
+export function moneyPlaces(records: Records): number {
+  return currencyPlaces(settingsOf(records).currency);
+}

@@ -1,0 +1,135 @@
+import type { Member } from '../access/reading';
+import { mayChange } from '../access/writing';
+import type { ChangeSet, StampedChange } from '../records/change';
+import type { AnyRow } from '../records/kinds';
+import { applyChange, latestStamp } from '../records/merge';
+import { nextStamp, stampTime, type Stamp } from '../records/stamp';
+import { invalidField } from '../records/validate';
+import { admitToSync } from './admit';
+import { commitOf, type WorkshopDatabase } from './database';
+import { missingMoney } from './fillMoney';
+import { orderNumbering, proposedNumber } from './orderNumbers';
+import {
+  changeSetSchema,
+  SYNC_LIMITS,
+  UNSEQUENCED,
+  type Outcome,
+  type PushReply,
+  type PushRequest,
+  type RefusalReason,
+} from './protocol';
+import { WorkingCopy } from './workingCopy';
+
+interface Judging {
+  member: Member;
+  copy: WorkingCopy;
+  clamp(stamp: Stamp, row: AnyRow | undefined): Stamp;
+  grantNumber(proposed: number): Promise<number>;
+}
+
+/** Brings stamps from the future back to now, keeping their order. */
+function stampClamp(now: number, deviceId: string): Judging['clamp'] {
+  let last = '';
+  return (stamp, row) => {
+    if (stampTime(stamp) <= now) {
+      return stamp;
+    }
+    const held = row ? latestStamp(row) : '';
+    last = nextStamp(held > last ? held : last, now, deviceId);
+    return last;
+  };
+}
+
+function wellFormed(raw: unknown): ChangeSet | undefined {
+  const set = changeSetSchema.safeParse(raw).data;
+  const isWrong = (change: StampedChange) =>
+    invalidField(change) !== undefined ||
+    (change.op !== 'create' &&
+      (set?.seq === UNSEQUENCED || (change.kind === 'order' && 'number' in change.fields)));
+  return set?.changes.some(isWrong) ? undefined : set;
+}
+
+/** Applies a change set to the working copy, up to the first change that fails. */
+async function applySet(
+  { member, copy, clamp, grantNumber }: Judging,
+  { seq, changes, bulk }: ChangeSet,
+): Promise<RefusalReason | Outcome[]> {
+  const renumbered: Outcome[] = [];
+  for (const change of changes) {
+    const before = copy.row(change.kind, change.id);
+    if (!mayChange(member, change, before)) {
+      return 'denied';
+    }
+    if (!before && change.op === 'update') {
+      return 'missing';
+    }
+    if (before && (before.deleted || change.op === 'create')) {
+      continue;
+    }
+    const fields = { ...change.fields };
+    if (!member.access.seeMoney) {
+      Object.assign(fields, await copy.compute(records => missingMoney(records, change, before)));
+    }
+    const proposed = proposedNumber(change);
+    const given = proposed && (await grantNumber(proposed));
+    if (given && given !== proposed) {
+      fields.number = given;
+      renumbered.push({ seq, orderId: change.id, proposed, given });
+    }
+    const stamp = clamp(change.stamp, before);
+    const row = applyChange(before, { ...change, fields, stamp }, member.userId);
+    if (row && JSON.stringify(row).length > SYNC_LIMITS.recordSize) {
+      return 'invalid';
+    }
+    if (row && row !== before) {
+      copy.put({ kind: change.kind, row, bulk: Boolean(bulk) });
+    }
+  }
+  return renumbered;
+}
+
+/** Takes a device's change sets in order, judges each alone, and commits once. */
+export function answerPush(
+  database: WorkshopDatabase,
+  userId: string,
+  request: PushRequest,
+  now: number,
+): Promise<PushReply> {
+  const deviceKey = `${userId}~${request.deviceId}`;
+  const offered = request.sets.map((raw, index) => ({ seq: raw.seq, index, set: wellFormed(raw) }));
+  const sequence = offered.map(({ seq }) => seq).filter(seq => seq !== UNSEQUENCED);
+
+  return database.write(async reader => {
+    const [member, device = { lastSeq: 0, outcomes: [] }] = await Promise.all([
+      admitToSync(reader, userId, request.protocol, now),
+      reader.device(deviceKey),
+    ]);
+    const outcomes = device.outcomes.filter(({ seq }) => sequence.includes(seq));
+    const unseen = offered.filter(({ seq }) => seq === UNSEQUENCED || seq > device.lastSeq);
+    if (unseen.length === 0) {
+      return { result: { rev: member.pulse.rev, outcomes } };
+    }
+
+    const changes = unseen.flatMap(({ set }) => set?.changes ?? []);
+    const copy = new WorkingCopy(reader);
+    const [grantNumber] = await Promise.all([orderNumbering(reader, changes), copy.load(changes)]);
+    const judging = { member, copy, grantNumber, clamp: stampClamp(now, request.deviceId) };
+    for (const { seq, index, set } of unseen) {
+      const rollBack = copy.savePoint();
+      const verdict = set ? await applySet(judging, set) : 'invalid';
+      if (typeof verdict === 'string') {
+        rollBack();
+        outcomes.push({ seq, index, refused: verdict });
+      } else {
+        outcomes.push(...verdict);
+      }
+    }
+
+    const commit = commitOf(member.pulse, copy.writes());
+    const log = { lastSeq: Math.max(device.lastSeq, ...sequence), outcomes };
+    return {
+      result: { rev: commit.pulse.rev, outcomes },
+      commit: { ...commit, device: { key: deviceKey, log } },
+    };
+  });
+}
