@@ -1,0 +1,81 @@
+import { withoutMoney } from '@/domain/access/reading';
+import { mayChange } from '@/domain/access/writing';
+import type { Change, StampedChange } from '@/domain/records/change';
+import type { AnyRow, Kind } from '@/domain/records/kinds';
+import { applyChange, latestStamp } from '@/domain/records/merge';
+import { nextStamp } from '@/domain/records/stamp';
+import { invalidField } from '@/domain/records/validate';
+import { Refusal } from '@/domain/refusal';
+import { SYNC_LIMITS } from '@/domain/sync/protocol';
+import type { ReplicaState } from './replicaState';
+
+interface Prepared {
+  changes: StampedChange[];
+  /** The records as the changes leave them. */
+  rows: { kind: Kind; row: AnyRow }[];
+}
+
+/** Keeps only what alters the record, as plain JSON. Null when nothing does. */
+function trimmed(change: Change, row: AnyRow | undefined, seeMoney: boolean): Change | null {
+  if (row?.deleted || (row && change.op === 'create')) {
+    return null;
+  }
+  const given = seeMoney ? change.fields : withoutMoney(change.kind, change.fields);
+  const altered = Object.entries<unknown>(JSON.parse(JSON.stringify(given))).filter(
+    ([name, value]) => !row || JSON.stringify(value) !== JSON.stringify(row[name] ?? null),
+  );
+  return change.op === 'update' && altered.length === 0
+    ? null
+    : { ...change, fields: Object.fromEntries(altered) };
+}
+
+function refuseIfTooLarge({ changes, rows }: Prepared): void {
+  if (
+    changes.length > SYNC_LIMITS.changesPerSet ||
+    JSON.stringify(changes).length > SYNC_LIMITS.pushSize ||
+    rows.some(({ row }) => JSON.stringify(row).length > SYNC_LIMITS.recordSize)
+  ) {
+    throw new Refusal('common:errors.tooLarge');
+  }
+}
+
+/** Trims, checks and stamps an action's changes, by the rules the server will apply. */
+export function prepareChanges(
+  wanted: readonly (Change | StampedChange)[],
+  { link, deviceId, lastStamp }: ReplicaState,
+  rowOf: (kind: Kind, id: string) => AnyRow | undefined,
+  now: number,
+): Prepared {
+  const changes: StampedChange[] = [];
+  const rows = new Map<string, Prepared['rows'][number]>();
+  let stamp = lastStamp ?? '';
+  for (const raw of wanted) {
+    const { kind, id } = raw;
+    const original = rowOf(kind, id);
+    const before = rows.get(`${kind}/${id}`)?.row ?? original;
+    const change = trimmed(raw, original, link?.access.seeMoney ?? true);
+    if (!change) {
+      continue;
+    }
+    if (link && !mayChange(link, change, before)) {
+      throw new Refusal('common:errors.notAllowed');
+    }
+    const field = invalidField(change);
+    if (field) {
+      throw new Refusal('common:errors.invalid', { field });
+    }
+    // Outranking what the record holds means a wrong clock never blocks an edit.
+    const held = before ? latestStamp(before) : '';
+    stamp = nextStamp(held > stamp ? held : stamp, now, deviceId);
+    // A record that is made again from a backup keeps its place in history.
+    const stamped = { stamp, ...change };
+    const row = applyChange(before, stamped, link?.userId ?? null);
+    if (row) {
+      changes.push(stamped);
+      rows.set(`${kind}/${id}`, { kind, row });
+    }
+  }
+  const prepared = { changes, rows: [...rows.values()] };
+  refuseIfTooLarge(prepared);
+  return prepared;
+}
