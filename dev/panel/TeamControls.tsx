@@ -1,0 +1,5 @@
+import type { DevHandle } from '../browser/handle';
+
+export function TeamControls(_: DevHandle) {
+  return null;
+}

@@ -1,0 +1,16 @@
+import type { Services } from '@/services';
+import { withDocumentsStandIns } from './documents/browser';
+import { withOfficeStandIns } from './office/browser';
+import { withCloudStandIns } from './cloud/browser';
+import { withTeamStandIns } from './team/browser';
+import { withHardwareStandIns } from './hardware/browser';
+
+export function withStandIns(real: Services): Services {
+  return [
+    withDocumentsStandIns,
+    withOfficeStandIns,
+    withCloudStandIns,
+    withTeamStandIns,
+    withHardwareStandIns,
+  ].reduce((services, add) => add(services), real);
+}

@@ -1,0 +1,5 @@
+import type { Services } from '@/services';
+
+export function withHardwareStandIns(services: Services): Services {
+  return services;
+}

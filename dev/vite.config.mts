@@ -1,0 +1,10 @@
+import { defineConfig } from 'vite';
+import { reactNativeWeb } from '../scripts/reactNativeWeb.mts';
+
+export default defineConfig({
+  root: 'dev/browser',
+  publicDir: '../../web/public',
+  cacheDir: '../../build/vite',
+  plugins: [reactNativeWeb()],
+  build: { outDir: '../../build/dev-app', emptyOutDir: true, reportCompressedSize: false },
+});

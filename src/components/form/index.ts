@@ -1,0 +1,12 @@
+export { DayField } from './DayField';
+export { DurationField } from './DurationField';
+export { FieldFrame } from './FieldFrame';
+export { FormNumber } from './FormNumber';
+export { FormScreen } from './FormScreen';
+export { FormSheet } from './FormSheet';
+export { FormText } from './FormText';
+export { NumberField } from './NumberField';
+export { OptionSheet } from './OptionSheet';
+export { SelectField } from './SelectField';
+export { TextField } from './TextField';
+export { Toggle } from './Toggle';

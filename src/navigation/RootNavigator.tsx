@@ -1,0 +1,92 @@
+import { NavigationContainer, type NavigationState } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from '@react-navigation/native-stack';
+import { useContext, useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '@/components/common';
+import { LockGate } from '@/components/lock/LockGate';
+import { useServices } from '@/contexts/appContext';
+import { useAccess } from '@/hooks/useReplica';
+import { en } from '@/i18n/en';
+import { SchemeContext, useIsWide } from '@/theme';
+import { navigationTheme } from '@/theme/libraryThemes';
+import { TABS } from './destinations';
+import { Header } from './Header';
+import { linking } from './linking';
+import { OpenRoutesContext } from './openRoutes';
+import { isOpenTo, type Route } from './route';
+import { ROUTES, type PageParams } from './routes';
+import { SideRail } from './SideRail';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
+
+const Root = createNativeStackNavigator<StackParams>();
+
+const PAGES = Object.entries(ROUTES).map(
+  ([name, route]) => ({ name, ...route }) as Route & { name: keyof PageParams },
+);
+const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
+
+const header = ({ options, navigation }: NativeStackHeaderProps) => (
+  <Header title={options.title} onBack={navigation.goBack}>
+    {options.headerRight?.({ canGoBack: true })}
+  </Header>
+);
+
+const behindLock = ({ children }: PropsWithChildren) => <LockGate>{children}</LockGate>;
+
+const besideRail =
+  (wide: boolean) =>
+  ({ state, children }: PropsWithChildren<{ state: NavigationState }>) => (
+    <Stack row grow gap="none" align="stretch">
+      {wide && <SideRail state={state} />}
+      <Stack grow>{children}</Stack>
+    </Stack>
+  );
+
+/**
+ * Only the places a member may open are registered, so no link reaches another.
+ * Children are mounted once navigation is ready for them to use.
+ */
+export function RootNavigator({ children }: PropsWithChildren) {
+  const { t } = useTranslation(NAMESPACES);
+  const scheme = useContext(SchemeContext);
+  const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  const access = useAccess();
+  const services = useServices();
+  const wide = useIsWide();
+  const [ready, setReady] = useState(false);
+  const open = useMemo(
+    () =>
+      [...TABS, ...PAGES].filter(gate => isOpenTo(gate, access, services)).map(({ name }) => name),
+    [access, services],
+  );
+  return (
+    <OpenRoutesContext value={open}>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        onReady={() => setReady(true)}
+        documentTitle={{
+          formatter: options => [options?.title, t('common:appName')].filter(Boolean).join(' · '),
+        }}
+      >
+        <Root.Navigator layout={besideRail(wide)} screenOptions={{ header }}>
+          <Root.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+          {PAGES.filter(({ name }) => open.includes(name)).map(page => (
+            <Root.Screen
+              key={page.name}
+              name={page.name}
+              component={page.screen}
+              layout={page.locked && behindLock}
+              options={{ title: t(page.title) }}
+            />
+          ))}
+        </Root.Navigator>
+        {ready && children}
+      </NavigationContainer>
+    </OpenRoutesContext>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { ROUTES } from './routes';
+import type { StackParams } from './types';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['layerworth://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Calculator: 'calculator',
+          Orders: 'orders',
+          Stock: 'stock',
+          More: 'more',
+        },
+      },
+      ...Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+    },
+  },
+};

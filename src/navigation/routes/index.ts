@@ -1,0 +1,31 @@
+import { calculatorRoutes, type CalculatorParams } from './calculator';
+import { modelsRoutes, type ModelsParams } from './models';
+import { stockRoutes, type StockParams } from './stock';
+import { stockImportRoutes, type StockImportParams } from './stockImport';
+import { ordersRoutes, type OrdersParams } from './orders';
+import { officeRoutes, type OfficeParams } from './office';
+import { cloudRoutes, type CloudParams } from './cloud';
+import { teamRoutes, type TeamParams } from './team';
+import { hardwareRoutes, type HardwareParams } from './hardware';
+
+export type PageParams = CalculatorParams &
+  ModelsParams &
+  StockParams &
+  StockImportParams &
+  OrdersParams &
+  OfficeParams &
+  CloudParams &
+  TeamParams &
+  HardwareParams;
+
+export const ROUTES = {
+  ...calculatorRoutes,
+  ...modelsRoutes,
+  ...stockRoutes,
+  ...stockImportRoutes,
+  ...ordersRoutes,
+  ...officeRoutes,
+  ...cloudRoutes,
+  ...teamRoutes,
+  ...hardwareRoutes,
+};

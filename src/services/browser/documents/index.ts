@@ -1,0 +1,5 @@
+import type { DocumentServices } from '../../documents';
+
+export function browserDocumentServices(): DocumentServices {
+  return {};
+}

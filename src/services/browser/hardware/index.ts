@@ -1,0 +1,5 @@
+import type { HardwareServices } from '../../hardware';
+
+export function browserHardwareServices(): HardwareServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ModelServices } from '../../models';
+
+export function browserModelServices(): ModelServices {
+  return {};
+}

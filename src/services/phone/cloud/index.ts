@@ -1,0 +1,5 @@
+import type { CloudServices } from '../../cloud';
+
+export function phoneCloudServices(): CloudServices {
+  return {};
+}

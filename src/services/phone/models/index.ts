@@ -1,0 +1,5 @@
+import type { ModelServices } from '../../models';
+
+export function phoneModelServices(): ModelServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { OfficeServices } from '../../office';
+
+export function phoneOfficeServices(): OfficeServices {
+  return {};
+}

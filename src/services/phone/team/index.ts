@@ -1,0 +1,5 @@
+import type { TeamServices } from '../../team';
+
+export function phoneTeamServices(): TeamServices {
+  return {};
+}

@@ -1,0 +1,4 @@
+import { browserServices } from '@/services/browser';
+import { mountApp } from './mount';
+
+mountApp(browserServices());
