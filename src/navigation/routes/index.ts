@@ -1,7 +1,7 @@
 import { calculatorRoutes, type CalculatorParams } from './calculator';
 import { modelsRoutes, type ModelsParams } from './models';
 import { stockRoutes, type StockParams } from './stock';
-import { stockImportRoutes, type StockImportParams } from './stockImport';
+import { dataRoutes, type DataParams } from './data';
 import { ordersRoutes, type OrdersParams } from './orders';
 import { officeRoutes, type OfficeParams } from './office';
 import { cloudRoutes, type CloudParams } from './cloud';
@@ -11,7 +11,7 @@ import { hardwareRoutes, type HardwareParams } from './hardware';
 export type PageParams = CalculatorParams &
   ModelsParams &
   StockParams &
-  StockImportParams &
+  DataParams &
   OrdersParams &
   OfficeParams &
   CloudParams &
@@ -22,7 +22,7 @@ export const ROUTES = {
   ...calculatorRoutes,
   ...modelsRoutes,
   ...stockRoutes,
-  ...stockImportRoutes,
+  ...dataRoutes,
   ...ordersRoutes,
   ...officeRoutes,
   ...cloudRoutes,

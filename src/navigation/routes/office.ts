@@ -8,7 +8,6 @@ export type OfficeParams = {
   Finance: undefined;
   Settings: undefined;
   Branding: undefined;
-  Backup: undefined;
 };
 
 export const officeRoutes: Partial<Routes<OfficeParams>> = {};
