@@ -10,6 +10,9 @@ export const MAX_LOGO_BYTES = 150_000;
 
 const typedMoney = decimal(RULES.money);
 
+export const BILLING_FIELDS = ['legalName', 'taxId', 'address', 'bank'] as const;
+export type BillingDetails = Partial<Record<(typeof BILLING_FIELDS)[number], string>>;
+
 const billingFields = {
   legalName: money(name),
   taxId: money(name),

@@ -1,0 +1,101 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow, Fold, Stack } from '@/components/common';
+import { FormNumber, FormSheet, FormText } from '@/components/form';
+import { categoriesOf } from '@/domain/clients/directory';
+import { addClient, BLANK_CLIENT, editClient, isEmail } from '@/domain/clients/saveClient';
+import { RULES } from '@/domain/numbers/rules';
+import type { Fields } from '@/domain/records/kinds';
+import { useCommit } from '@/hooks/useCommit';
+import { useRecords } from '@/hooks/useRecords';
+import { useAccess, useReplica } from '@/hooks/useReplica';
+import { BillingFields } from './BillingFields';
+
+type Client = Fields<'client'>;
+
+interface Props {
+  /** A stored client to edit, or what is known of a new one. */
+  client?: Partial<Client> & { id?: string };
+  onSaved?(id: string): void;
+  onClose(): void;
+}
+
+export function ClientSheet({ client, onSaved, onClose }: Props) {
+  const { t } = useTranslation('clients');
+  const { seeMoney } = useAccess();
+  const { newId } = useReplica();
+  const commit = useCommit();
+  const categories = useRecords(records => categoriesOf(records.all('client')), []);
+  const form = useForm<Client>({ defaultValues: { ...BLANK_CLIENT, ...client } });
+  const { control } = form;
+  const [category, legalName] = useWatch({ control, name: ['category', 'legalName'] });
+
+  async function save(values: Client, changed: Partial<Client>) {
+    const id = client?.id ?? newId();
+    const saved = await commit(context =>
+      client?.id ? editClient(context, id, changed) : addClient(context, id, values),
+    );
+    if (saved) {
+      onSaved?.(id);
+    }
+    return saved;
+  }
+
+  return (
+    <FormSheet
+      title={t(client?.id ? 'form.editTitle' : 'add')}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+    >
+      <FormText
+        control={control}
+        name="name"
+        label={t('form.name')}
+        autoCapitalize="words"
+        required
+      />
+      <FormText control={control} name="phone" label={t('form.phone')} inputMode="tel" />
+      <FormText
+        control={control}
+        name="email"
+        label={t('form.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        check={text => (isEmail(text) ? undefined : t('form.notEmail'))}
+      />
+      <Stack row>
+        <FormText control={control} name="category" label={t('form.category')} grow />
+        {seeMoney && (
+          <FormNumber
+            control={control}
+            name="discountPct"
+            rule={RULES.share}
+            label={t('form.discount')}
+            grow
+          />
+        )}
+      </Stack>
+      {categories.length > 0 && (
+        <ChipRow label={t('form.categories')}>
+          {categories.map(each => (
+            <Chip
+              key={each}
+              label={each}
+              selected={each === category}
+              onPress={() =>
+                form.setValue('category', each === category ? '' : each, { shouldDirty: true })
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
+      {seeMoney && (
+        <Fold title={t('form.billing')} summary={legalName || t('form.billingHint')}>
+          <BillingFields control={control} />
+        </Fold>
+      )}
+    </FormSheet>
+  );
+}
