@@ -63,8 +63,8 @@ export const calculationFields = {
         qty: qty.nullable(),
         /** Set when the amount was worked out from a mesh. */
         estimated: z.boolean().optional(),
-        /** What a slicer file called a material that is not matched yet. */
-        wanted: name.optional(),
+        /** The material's name in the slicer file; set while `itemId` is null. */
+        unmatchedName: name.optional(),
       }),
     ),
   ),

@@ -4,12 +4,12 @@ import { systemDevice } from '../systemDevice';
 import { systemLocale } from '../systemLocale';
 import { browserFiles } from './files';
 import { browserTextSharing } from './textSharing';
-import { browserModelServices } from './models';
-import { browserDocumentServices } from './documents';
-import { browserOfficeServices } from './office';
-import { browserCloudServices } from './cloud';
-import { browserTeamServices } from './team';
-import { browserHardwareServices } from './hardware';
+import { createBrowserModelServices } from './models';
+import { createBrowserDocumentServices } from './documents';
+import { createBrowserOfficeServices } from './office';
+import { createBrowserCloudServices } from './cloud';
+import { createBrowserTeamServices } from './team';
+import { createBrowserHardwareServices } from './hardware';
 
 export function browserServices(): Services {
   return {
@@ -17,11 +17,11 @@ export function browserServices(): Services {
     locale: systemLocale(),
     files: browserFiles,
     textSharing: browserTextSharing,
-    ...browserModelServices(),
-    ...browserDocumentServices(),
-    ...browserOfficeServices(),
-    ...browserCloudServices(),
-    ...browserTeamServices(),
-    ...browserHardwareServices(),
+    ...createBrowserModelServices(),
+    ...createBrowserDocumentServices(),
+    ...createBrowserOfficeServices(),
+    ...createBrowserCloudServices(),
+    ...createBrowserTeamServices(),
+    ...createBrowserHardwareServices(),
   };
 }

@@ -4,12 +4,12 @@ import { systemDevice } from '../systemDevice';
 import { systemLocale } from '../systemLocale';
 import { phoneFiles } from './files';
 import { phoneTextSharing } from './textSharing';
-import { phoneModelServices } from './models';
-import { phoneDocumentServices } from './documents';
-import { phoneOfficeServices } from './office';
-import { phoneCloudServices } from './cloud';
-import { phoneTeamServices } from './team';
-import { phoneHardwareServices } from './hardware';
+import { createPhoneModelServices } from './models';
+import { createPhoneDocumentServices } from './documents';
+import { createPhoneOfficeServices } from './office';
+import { createPhoneCloudServices } from './cloud';
+import { createPhoneTeamServices } from './team';
+import { createPhoneHardwareServices } from './hardware';
 
 export function phoneServices(): Services {
   return {
@@ -17,11 +17,11 @@ export function phoneServices(): Services {
     locale: systemLocale(),
     files: phoneFiles,
     textSharing: phoneTextSharing,
-    ...phoneModelServices(),
-    ...phoneDocumentServices(),
-    ...phoneOfficeServices(),
-    ...phoneCloudServices(),
-    ...phoneTeamServices(),
-    ...phoneHardwareServices(),
+    ...createPhoneModelServices(),
+    ...createPhoneDocumentServices(),
+    ...createPhoneOfficeServices(),
+    ...createPhoneCloudServices(),
+    ...createPhoneTeamServices(),
+    ...createPhoneHardwareServices(),
   };
 }

@@ -1,5 +1,5 @@
 import type { CloudServices } from '../../cloud';
 
-export function browserCloudServices(): CloudServices {
+export function createBrowserCloudServices(): CloudServices {
   return {};
 }

@@ -1,5 +1,5 @@
 import type { DocumentServices } from '../../documents';
 
-export function browserDocumentServices(): DocumentServices {
+export function createBrowserDocumentServices(): DocumentServices {
   return {};
 }

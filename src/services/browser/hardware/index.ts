@@ -1,5 +1,5 @@
 import type { HardwareServices } from '../../hardware';
 
-export function browserHardwareServices(): HardwareServices {
+export function createBrowserHardwareServices(): HardwareServices {
   return {};
 }

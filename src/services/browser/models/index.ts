@@ -1,5 +1,5 @@
 import type { ModelServices } from '../../models';
 
-export function browserModelServices(): ModelServices {
+export function createBrowserModelServices(): ModelServices {
   return {};
 }

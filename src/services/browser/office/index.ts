@@ -1,5 +1,5 @@
 import type { OfficeServices } from '../../office';
 
-export function browserOfficeServices(): OfficeServices {
+export function createBrowserOfficeServices(): OfficeServices {
   return {};
 }

@@ -1,5 +1,5 @@
 import type { TeamServices } from '../../team';
 
-export function browserTeamServices(): TeamServices {
+export function createBrowserTeamServices(): TeamServices {
   return {};
 }

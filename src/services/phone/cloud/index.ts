@@ -1,5 +1,5 @@
 import type { CloudServices } from '../../cloud';
 
-export function phoneCloudServices(): CloudServices {
+export function createPhoneCloudServices(): CloudServices {
   return {};
 }

@@ -1,5 +1,5 @@
 import type { DocumentServices } from '../../documents';
 
-export function phoneDocumentServices(): DocumentServices {
+export function createPhoneDocumentServices(): DocumentServices {
   return {};
 }

@@ -1,5 +1,5 @@
 import type { HardwareServices } from '../../hardware';
 
-export function phoneHardwareServices(): HardwareServices {
+export function createPhoneHardwareServices(): HardwareServices {
   return {};
 }

@@ -1,5 +1,5 @@
 import type { ModelServices } from '../../models';
 
-export function phoneModelServices(): ModelServices {
+export function createPhoneModelServices(): ModelServices {
   return {};
 }

@@ -1,5 +1,5 @@
 import type { OfficeServices } from '../../office';
 
-export function phoneOfficeServices(): OfficeServices {
+export function createPhoneOfficeServices(): OfficeServices {
   return {};
 }

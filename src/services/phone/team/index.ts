@@ -1,5 +1,5 @@
 import type { TeamServices } from '../../team';
 
-export function phoneTeamServices(): TeamServices {
+export function createPhoneTeamServices(): TeamServices {
   return {};
 }
