@@ -1,8 +1,8 @@
 import type { Routes } from '../route';
 
 export type ModelsParams = {
-  SlicerImport: { draftId?: string } | undefined;
-  Viewer: { draftId?: string } | undefined;
+  SlicerImport: { fileId?: string; draftId?: string; infillPct?: string } | undefined;
+  Viewer: { fileId?: string; draftId?: string; infillPct?: string } | undefined;
 };
 
 export const modelsRoutes: Partial<Routes<ModelsParams>> = {};
