@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns';
-import { currencyPlaces } from '@/domain/numbers/currency';
+import { currencyPlaces, MAX_CURRENCY_DECIMAL_PLACES } from '@/domain/numbers/currency';
 import { exact, type Decimal, type Numeric } from '@/domain/numbers/exact';
 import type { Unit } from '@/domain/records/calculationFields';
 import type { Locale } from '@/services/core';
@@ -65,6 +65,8 @@ function createFormat({ tag, decimalMark }: Locale, currency: string) {
     money,
     /** Money that may be finer than the smallest coin, such as a tariff. */
     rate,
+    /** Keeps the decimals of an amount stored under another currency: 12.5 in JPY is ¥12.5. */
+    formatStoredAmount: (value: Figure) => inCurrency(value, MAX_CURRENCY_DECIMAL_PLACES),
     duration,
     number: (value: Figure, most = 2) => plain(value, most),
     /** Takes 15 for 15 %. */

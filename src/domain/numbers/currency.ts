@@ -3,6 +3,8 @@
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
+export const MAX_CURRENCY_DECIMAL_PLACES = 3;
+
 export function currencyPlaces(currency: string): number {
   if (NO_DECIMALS.includes(currency)) {
     return 0;

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { SECTIONS, type Section } from '../access/sections';
 import { calculationFields } from './calculationFields';
-import { documentFields } from './documentFields';
+import { documentFields, documentLogoFields } from './documentFields';
 import type { Field } from './field';
 import * as orders from './orderFields';
 import type { Stamp } from './stamp';
@@ -68,6 +68,7 @@ export const KINDS = {
     write: ['orders', 'printers'],
   },
   document: { fields: documentFields, read: ['orders'], write: [], add: ['orders'] },
+  documentLogo: { fields: documentLogoFields, read: ['orders'], write: [], add: ['orders'] },
   member: { fields: team.memberFields, read: SECTIONS, write: [] },
   role: { fields: team.roleFields, read: SECTIONS, write: [] },
 } as const satisfies Record<string, KindSpec>;

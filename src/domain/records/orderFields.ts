@@ -15,7 +15,10 @@ export const ORDER_STATUSES = [
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export const ORDER_COLORS = ['red', 'amber', 'green', 'blue', 'violet'] as const;
+export type OrderColor = (typeof ORDER_COLORS)[number];
+
 export const PAYMENT_KINDS = ['advance', 'payment', 'tip', 'refund'] as const;
+export type PaymentKind = (typeof PAYMENT_KINDS)[number];
 
 export function isActiveStatus(status: OrderStatus): boolean {
   return status !== 'delivered' && status !== 'cancelled';

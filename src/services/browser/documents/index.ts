@@ -1,5 +1,6 @@
 import type { DocumentServices } from '../../documents';
+import { browserPdf } from './pdf';
 
 export function createBrowserDocumentServices(): DocumentServices {
-  return {};
+  return { pdf: browserPdf };
 }

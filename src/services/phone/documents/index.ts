@@ -1,5 +1,6 @@
 import type { DocumentServices } from '../../documents';
+import { phonePdf } from './pdf';
 
 export function createPhoneDocumentServices(): DocumentServices {
-  return {};
+  return { pdf: phonePdf };
 }

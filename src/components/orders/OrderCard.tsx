@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { ArrowRightLeft } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, IconButton, Stack, Text } from '@/components/common';
+import { listOrderLines } from '@/domain/orders/lines';
+import { isOverdue } from '@/domain/orders/schedule';
+import { calculateOrderTotals } from '@/domain/orders/totals';
+import type { Row } from '@/domain/records/kinds';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { useAccess, useReplica } from '@/hooks/useReplica';
+import { formatLineTitle } from '@/i18n/orderText';
+import { useOpenRoutes } from '@/navigation/openRoutes';
+import { size, space } from '@/theme';
+import { ColorDot } from './ColorDot';
+import { DeadlineLabel } from './DeadlineLabel';
+import { StatusBadge } from './StatusBadge';
+
+interface Props {
+  order: Row<'order'>;
+  /** For a board column, whose heading already names the status. */
+  hideStatus?: boolean;
+  /** Replaces the default of opening the order. */
+  onPress?(): void;
+  /** Adds the "Move to" button. */
+  onMovePress?(): void;
+}
+
+export function OrderCard({ order, hideStatus, onPress, onMovePress }: Props) {
+  const { t } = useTranslation('orders');
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { seeMoney } = useAccess();
+  const now = useReplica().now();
+  const canOpen = useOpenRoutes().includes('Order');
+  const { client, lines, total } = useRecords(
+    records => ({
+      client: records.get('client', order.clientId),
+      lines: listOrderLines(records, order.id),
+      total: calculateOrderTotals(records, order.id).total,
+    }),
+    [order.id, order.clientId],
+  );
+  const openOrder = () => navigation.navigate('Order', { id: order.id });
+
+  return (
+    <View testID={`order-card-${order.number}`}>
+      <Card
+        tone={isOverdue(order, now) ? 'danger' : undefined}
+        onPress={canOpen ? (onPress ?? openOrder) : undefined}
+        style={styles.card}
+      >
+        <Stack gap="none">
+          <Stack row gap="sm">
+            {order.color && (
+              <ColorDot color={order.color} role="img" aria-label={t(`color.${order.color}`)} />
+            )}
+            <Text variant="strong" grow numberOfLines={1}>
+              <Text variant="strong" tone="quiet">
+                {t('number', { number: order.number })}
+              </Text>{' '}
+              {client?.name ?? t('noClient')}
+            </Text>
+            {seeMoney && lines.length > 0 && (
+              <Text variant="strong" tone={total ? undefined : 'warning'}>
+                {total ? format.formatStoredAmount(total) : t('lines.noPrice')}
+              </Text>
+            )}
+          </Stack>
+          <Text variant="small" tone="quiet" numberOfLines={1}>
+            {lines.length > 0 ? lines.map(formatLineTitle).join(', ') : t('lines.none')}
+          </Text>
+        </Stack>
+        <Stack row wrap gap="sm" style={onMovePress && styles.footerWithButton}>
+          {!hideStatus && <StatusBadge status={order.status} />}
+          <DeadlineLabel order={order} now={now} />
+        </Stack>
+      </Card>
+      {onMovePress && (
+        <View style={styles.moveButton}>
+          <IconButton
+            icon={ArrowRightLeft}
+            label={t('move.order', { number: order.number })}
+            onPress={onMovePress}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.md, gap: space.sm },
+  footerWithButton: { minHeight: space.xl, paddingRight: size.touch - space.md },
+  moveButton: { position: 'absolute', right: space.xs, bottom: 3 },
+});
