@@ -4,7 +4,7 @@ import { exact } from '@/domain/numbers/exact';
 import { priceJob, type PriceInput } from '@/domain/pricing/priceJob';
 import type { Fees, Pricing, Tax } from '@/domain/records/calculationFields';
 import { Refusal } from '@/domain/refusal';
-import { replay } from '@/domain/stock/replay';
+import { replayLedger } from '@/domain/stock/replay';
 import { readJson } from '../diskFile';
 import { toEntries, type LedgerEvent } from '../ledger';
 
@@ -36,7 +36,7 @@ function toInput(job: JobFile): PriceInput {
     ...job,
     places,
     fullPlates: job.lastPlate === 'full',
-    stockOf: name => replay(toEntries(job.stock[name] ?? []), places),
+    stockOf: name => replayLedger(toEntries(job.stock[name] ?? []), places),
     materials: job.materials.map(({ material, qty }) => ({ itemId: material, qty })),
     machines: job.machines.map(machine => ({
       ...machine,

@@ -1,7 +1,7 @@
 import type { Fees, Job, Tax } from '../records/calculationFields';
 import type { Records } from '../records/records';
 import { moneyPlaces, settingsOf } from '../records/settings';
-import { stockOf } from '../stock/stockOf';
+import { getStock } from '../stock/getStock';
 import type { Calculation } from './calculation';
 import type { PriceInput } from './priceJob';
 
@@ -19,7 +19,7 @@ export function priceInputFor(records: Records, job: Job, terms: Partial<Calcula
   return {
     ...job,
     places: moneyPlaces(records),
-    stockOf: itemId => stockOf(records, itemId),
+    stockOf: itemId => getStock(records, itemId),
     kwhPrice: settings.kwhPrice ?? 0,
     failurePct: terms.failurePct ?? settings.failurePct ?? 0,
     machines: job.machines.map(({ machineId, seconds }) => {

@@ -39,8 +39,14 @@ export const entryFields = {
   note: plain(note.optional()),
   /** The part of a received spool that was gone before it entered the ledger. */
   usedBefore: plain(qty.optional()),
+  /** The number of equal spools, bottles or packs in a receipt. */
+  packCount: plain(z.int().min(1).max(RULES.count.max).optional()),
   orderId: plain(id.optional()),
   lineId: plain(id.optional()),
+  /** Set on an order's deduction: its original `qty`, which corrections leave unchanged. */
+  plannedQty: plain(qty.optional()),
+  /** Set on a deduction that was undone before its order was ready. */
+  deductWhenReady: plain(z.boolean().optional()),
   productionId: plain(id.optional()),
   /** What a receipt cost in all; null when nobody has entered its price. */
   paid: money(decimal(RULES.money).nullable()),

@@ -34,50 +34,84 @@ export interface Stock<Entry = LedgerEntry> {
   places: number;
 }
 
-function inReplayOrder(a: LedgerEntry, b: LedgerEntry): number {
+export interface ReceiptCost {
+  total: Exact;
+  estimated: boolean;
+}
+
+/** The costs of receipts that store no amount, by entry id. */
+export type DerivedCosts = ReadonlyMap<string, ReceiptCost>;
+
+/** The replay order: effective time, then creation stamp, then id. */
+export function compareEntries(a: LedgerEntry, b: LedgerEntry): number {
   if (a.at !== b.at) {
-    return a.at - b.at;
+    return a.at < b.at ? -1 : 1;
   }
-  return (a.created === b.created ? a.id < b.id : a.created < b.created) ? -1 : 1;
+  if (a.created !== b.created) {
+    return a.created < b.created ? -1 : 1;
+  }
+  return a.id < b.id ? -1 : 1;
 }
 
-function unitPriceOf({ type, paid, shipping, qty }: LedgerEntry): Exact | null {
-  return type === 'receipt' && paid != null && exact(qty).isPositive()
-    ? exact(paid)
-        .plus(shipping ?? ZERO)
-        .over(qty)
-    : null;
+/** Returns null unless `entry` is a receipt with a known cost and a positive quantity. */
+function getReceiptCost(entry: LedgerEntry, derivedCosts: DerivedCosts): ReceiptCost | null {
+  if (entry.type !== 'receipt' || !exact(entry.qty).isPositive()) {
+    return null;
+  }
+  if (entry.paid == null) {
+    return derivedCosts.get(entry.id) ?? null;
+  }
+  return { total: exact(entry.paid).plus(entry.shipping ?? ZERO), estimated: false };
 }
 
-function lastPriceIn(entries: readonly LedgerEntry[]): Exact | null {
-  return entries.reduceRight<Exact | null>((found, entry) => found ?? unitPriceOf(entry), null);
+function findLastUnitPrice(
+  entries: readonly LedgerEntry[],
+  derivedCosts: DerivedCosts,
+): Exact | null {
+  for (const entry of [...entries].reverse()) {
+    const cost = getReceiptCost(entry, derivedCosts);
+    if (cost) {
+      return cost.total.over(entry.qty);
+    }
+  }
+  return null;
 }
 
-/** Derives one item's batches and costs from its entries, in whatever order they came. */
-export function replay<Entry extends LedgerEntry>(
+/** Derives one item's batches and costs. The result is independent of the order of `entries`. */
+export function replayLedger<Entry extends LedgerEntry>(
   entries: readonly Entry[],
-  places: number,
+  decimalPlaces: number,
+  derivedCosts: DerivedCosts = new Map(),
 ): Stock<Entry> {
-  const ordered = entries.filter(entry => !entry.voided).sort(inReplayOrder);
-  const queue = new FifoQueue(places);
-  // Entries older than every priced batch borrow the newest price there is.
-  let price = lastPriceIn(ordered);
+  const sortedEntries = entries.filter(entry => !entry.voided).sort(compareEntries);
+  const queue = new FifoQueue(decimalPlaces);
+  // Entries older than every priced receipt are estimated at the last known price.
+  let newestPrice = findLastUnitPrice(sortedEntries, derivedCosts);
   let qtyLeft = ZERO;
   let shortage = ZERO;
 
-  function receive(entry: Entry, size: Exact): Movement<Entry> {
-    const own = unitPriceOf(entry);
-    const gone = exact(entry.usedBefore ?? ZERO);
-    price = own ?? price;
-    const total = price && price.times(size);
-    const received = { entryId: entry.id, at: entry.at, size, total, estimated: !own };
-    queue.add(received, gone);
-    qtyLeft = gone.compare(size) < 0 ? qtyLeft.plus(size).minus(gone) : qtyLeft;
+  function addBatch(entry: Entry, size: Exact): Movement<Entry> {
+    const cost = getReceiptCost(entry, derivedCosts);
+    const usedQty = exact(entry.usedBefore ?? ZERO);
+    const received = {
+      entryId: entry.id,
+      at: entry.at,
+      size,
+      total: cost?.total ?? newestPrice?.times(size) ?? null,
+      estimated: cost?.estimated ?? true,
+    };
+    queue.add(received, usedQty);
+    if (cost) {
+      newestPrice = cost.total.over(size);
+    }
+    if (usedQty.compare(size) < 0) {
+      qtyLeft = qtyLeft.plus(size).minus(usedQty);
+    }
     return { entry, taken: null, received, qtyAfter: qtyLeft };
   }
 
-  function take(entry: Entry, qty: Exact): Movement<Entry> {
-    const taken = queue.take(qty, price);
+  function takeQty(entry: Entry, qty: Exact): Movement<Entry> {
+    const taken = queue.take(qty, newestPrice);
     if (taken.shortage.isPositive()) {
       shortage = shortage.plus(taken.shortage);
       qtyLeft = ZERO;
@@ -87,19 +121,19 @@ export function replay<Entry extends LedgerEntry>(
     return { entry, taken, received: null, qtyAfter: qtyLeft };
   }
 
-  function count(entry: Entry, found: Exact): Movement<Entry> {
-    const gain = found.minus(qtyLeft);
+  function applyCount(entry: Entry, countedQty: Exact): Movement<Entry> {
+    const gain = countedQty.minus(qtyLeft);
     if (gain.isZero()) {
       return { entry, taken: null, received: null, qtyAfter: qtyLeft };
     }
-    return gain.isPositive() ? receive(entry, gain) : take(entry, qtyLeft.minus(found));
+    return gain.isPositive() ? addBatch(entry, gain) : takeQty(entry, qtyLeft.minus(countedQty));
   }
 
-  const steps = { receipt: receive, use: take, waste: take, count };
-  const movements = ordered.map(entry => steps[entry.type](entry, exact(entry.qty)));
+  const handlers = { receipt: addBatch, use: takeQty, waste: takeQty, count: applyCount };
+  const movements = sortedEntries.map(entry => handlers[entry.type](entry, exact(entry.qty)));
   const lots = queue.open();
-  const valueLeft = sumIfKnown(lots.map(lot => valueLeftIn(lot, places)));
-  return { lots, qtyLeft, valueLeft, shortage, newestPrice: price, movements, places };
+  const valueLeft = sumIfKnown(lots.map(lot => valueLeftIn(lot, decimalPlaces)));
+  return { lots, qtyLeft, valueLeft, shortage, newestPrice, movements, places: decimalPlaces };
 }
 
 /** What taking `qty` would cost now. Nothing is deducted. */

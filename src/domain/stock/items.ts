@@ -1,0 +1,53 @@
+import type { Unit } from '../records/calculationFields';
+import type { Fields, Row } from '../records/kinds';
+import type { Records } from '../records/records';
+import type { ItemCategory } from '../records/stockFields';
+import { byName } from '../search';
+
+export type Item = Row<'item'>;
+export type ItemFields = Fields<'item'>;
+
+export const CATEGORY_UNITS: Record<ItemCategory, Unit> = {
+  filament: 'g',
+  resin: 'ml',
+  packaging: 'pcs',
+  consumable: 'pcs',
+  finished: 'pcs',
+};
+
+export function isMaterial(category: ItemCategory): boolean {
+  return category === 'filament' || category === 'resin';
+}
+
+/** Returns the fields of a new item. Undefined values in `overrides` keep their defaults. */
+export function buildItemFields(
+  category: ItemCategory,
+  overrides: Partial<ItemFields> = {},
+): ItemFields {
+  return {
+    category,
+    unit: overrides.unit ?? CATEGORY_UNITS[category],
+    name: overrides.name?.trim() ?? '',
+    type: overrides.type?.trim() ?? '',
+    brand: overrides.brand?.trim() ?? '',
+    color: overrides.color?.toLowerCase() ?? null,
+    density: overrides.density ?? null,
+    emptySpoolGrams: overrides.emptySpoolGrams ?? null,
+    minQty: overrides.minQty ?? null,
+    shelf: overrides.shelf?.trim() ?? '',
+    archived: overrides.archived ?? false,
+  };
+}
+
+const sortedItemsCache = new WeakMap<readonly Item[], readonly Item[]>();
+
+/** Returns all items, archived ones included, sorted by name. */
+export function listItems(records: Records): readonly Item[] {
+  const items = records.all('item');
+  let sortedItems = sortedItemsCache.get(items);
+  if (!sortedItems) {
+    sortedItems = [...items].sort(byName);
+    sortedItemsCache.set(items, sortedItems);
+  }
+  return sortedItems;
+}
