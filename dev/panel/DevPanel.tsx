@@ -18,7 +18,7 @@ export function DevPanel(handle: DevHandle) {
       </fieldset>
       <CloudControls {...handle} />
       <TeamControls {...handle} />
-      <OfficeControls {...handle} />
+      <OfficeControls />
       <HardwareControls {...handle} />
     </details>
   );

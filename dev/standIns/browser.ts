@@ -1,6 +1,6 @@
 import type { Services } from '@/services';
 import { withDocumentsStandIns } from './documents/browser';
-import { withOfficeStandIns } from './office/browser';
+import { addOfficeStandIns } from './office/browser';
 import { withCloudStandIns } from './cloud/browser';
 import { withTeamStandIns } from './team/browser';
 import { withHardwareStandIns } from './hardware/browser';
@@ -8,7 +8,7 @@ import { withHardwareStandIns } from './hardware/browser';
 export function withStandIns(real: Services): Services {
   return [
     withDocumentsStandIns,
-    withOfficeStandIns,
+    addOfficeStandIns,
     withCloudStandIns,
     withTeamStandIns,
     withHardwareStandIns,

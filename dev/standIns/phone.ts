@@ -1,16 +1,12 @@
 import type { Services } from '@/services';
 import { withDocumentsStandIns } from './documents/phone';
-import { withOfficeStandIns } from './office/phone';
 import { withCloudStandIns } from './cloud/phone';
 import { withTeamStandIns } from './team/phone';
 import { withHardwareStandIns } from './hardware/phone';
 
 export function withStandIns(real: Services): Services {
-  return [
-    withDocumentsStandIns,
-    withOfficeStandIns,
-    withCloudStandIns,
-    withTeamStandIns,
-    withHardwareStandIns,
-  ].reduce((services, add) => add(services), real);
+  return [withDocumentsStandIns, withCloudStandIns, withTeamStandIns, withHardwareStandIns].reduce(
+    (services, add) => add(services),
+    real,
+  );
 }

@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
+import { sampleAddressBook } from './addressBook';
 
-export function withOfficeStandIns(services: Services): Services {
-  return services;
+export function addOfficeStandIns(services: Services): Services {
+  return { ...services, addressBook: sampleAddressBook };
 }

@@ -15,39 +15,49 @@ export function clientsByName(records: Records): readonly Client[] {
   return clients;
 }
 
-const searchTerms = new WeakMap<Client, { text: string; digits: string; phone: Phone }>();
+/** A client, or a contact that may become one. */
+type Searchable = Pick<Client, 'name' | 'phone' | 'email'> & Partial<Client>;
 
-function termsOf(client: Client) {
-  let terms = searchTerms.get(client);
+interface SearchTerms {
+  text: string;
+  digits: string;
+  phone: Phone;
+}
+
+const searchTermsCache = new WeakMap<Searchable, SearchTerms>();
+
+function getSearchTerms(client: Searchable): SearchTerms {
+  let terms = searchTermsCache.get(client);
   if (!terms) {
-    const { name, legalName = '', email, category, phone } = client;
+    const { name, legalName = '', email, category = '', phone } = client;
     const digits = digitsOf(phone);
     const text = foldText(`${name} ${legalName} ${email} ${category} ${digits}`);
     terms = { text, digits, phone: readPhone(phone) };
-    searchTerms.set(client, terms);
+    searchTermsCache.set(client, terms);
   }
   return terms;
 }
 
-/** Finds by name, e-mail and category, and by phone however it is spaced or prefixed. */
-export function searchClients(clients: readonly Client[], query: string): readonly Client[] {
-  const typed = query.trim();
-  if (typed === '' || typed === '+') {
+/** Matches `query` against name, e-mail and category, and phone in any spacing or prefix. */
+export function searchClients<Item extends Searchable>(
+  clients: readonly Item[],
+  query: string,
+): readonly Item[] {
+  const trimmedQuery = query.trim();
+  if (trimmedQuery === '' || trimmedQuery === '+') {
     return clients;
   }
-  if (!looksLikePhone(typed)) {
-    const matches = wordMatcher(typed);
-    return clients.filter(client => matches(termsOf(client).text));
+  if (!looksLikePhone(trimmedQuery)) {
+    const hasQueryWords = wordMatcher(trimmedQuery);
+    return clients.filter(client => hasQueryWords(getSearchTerms(client).text));
   }
-  const wanted = readPhone(typed);
-  const wantedDigits = digitsOf(typed);
+  const queryPhone = readPhone(trimmedQuery);
+  const queryDigits = digitsOf(trimmedQuery);
+  const hasCallingCode = trimmedQuery.includes('+');
   return clients.filter(client => {
-    const { text, digits, phone } = termsOf(client);
-    return (
-      text.includes(typed) ||
-      (!typed.includes('+') && digits.includes(wantedDigits)) ||
-      phoneHolds(phone, wanted)
-    );
+    const { text, digits, phone } = getSearchTerms(client);
+    const hasQueryDigits = !hasCallingCode && digits.includes(queryDigits);
+    return hasQueryDigits || text.includes(trimmedQuery) || phoneHolds(phone, queryPhone);
   });
 }
 

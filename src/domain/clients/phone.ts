@@ -52,11 +52,11 @@ export function phoneHolds({ country, national }: Phone, typed: Phone): boolean 
   return (country + national).includes(typed.national) || startsLike(bare);
 }
 
-const SHORTEST_NUMBER = 6;
+const INDEX_KEY_LENGTH = 6;
 
-/** The same for every way of writing one number. Null for a short code. */
-export function phoneKey({ national }: Phone): string | null {
-  return national.length < SHORTEST_NUMBER ? null : national.slice(-9);
+/** Returns the last digits, which no dialing prefix changes, or null for a short code. */
+export function getPhoneIndexKey({ national }: Phone): string | null {
+  return national.length < INDEX_KEY_LENGTH ? null : national.slice(-INDEX_KEY_LENGTH);
 }
 
 export function isSamePhone(a: Phone, b: Phone): boolean {

@@ -1,3 +1,5 @@
+import BrandingScreen from '@/screens/settings/BrandingScreen';
+import SettingsScreen from '@/screens/settings/SettingsScreen';
 import type { Routes } from '../route';
 
 export type OfficeParams = {
@@ -10,4 +12,12 @@ export type OfficeParams = {
   Branding: undefined;
 };
 
-export const officeRoutes: Partial<Routes<OfficeParams>> = {};
+export const officeRoutes: Partial<Routes<OfficeParams>> = {
+  Settings: { screen: SettingsScreen, path: 'settings', title: 'navigation:Settings.title' },
+  Branding: {
+    screen: BrandingScreen,
+    path: 'settings/branding',
+    title: 'settings:pages.Branding.title',
+    sections: ['settings'],
+  },
+};

@@ -1,5 +1,6 @@
 import type { OfficeServices } from '../../office';
+import { browserLogoPicker } from './logoPicker';
 
 export function createBrowserOfficeServices(): OfficeServices {
-  return {};
+  return { logoPicker: browserLogoPicker };
 }

@@ -1,5 +1,7 @@
 import type { OfficeServices } from '../../office';
+import { phoneAddressBook } from './addressBook';
+import { phoneLogoPicker } from './logoPicker';
 
 export function createPhoneOfficeServices(): OfficeServices {
-  return {};
+  return { addressBook: phoneAddressBook, logoPicker: phoneLogoPicker };
 }
