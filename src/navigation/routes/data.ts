@@ -1,3 +1,4 @@
+import BackupScreen from '@/screens/backup/BackupScreen';
 import type { Routes } from '../route';
 
 export type DataParams = {
@@ -5,4 +6,6 @@ export type DataParams = {
   Backup: undefined;
 };
 
-export const dataRoutes: Partial<Routes<DataParams>> = {};
+export const dataRoutes: Partial<Routes<DataParams>> = {
+  Backup: { screen: BackupScreen, path: 'backup', title: 'backup:title', locked: true },
+};
