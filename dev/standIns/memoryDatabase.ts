@@ -68,6 +68,7 @@ export class MemoryDatabase implements WorkshopDatabase {
     }
     this.tables = { ...this.tables, ...altered };
     this.pulse = commit.pulse;
+    this.info = { ...this.info, ...commit.info };
     if (commit.device) {
       this.devices.set(commit.device.key, commit.device.log);
     }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { exceededLimit, LimitReached } from '@/domain/access/limits';
+import { findExceededLimit, LimitReached } from '@/domain/access/limits';
 import { visibleRow } from '@/domain/access/reading';
 import { BUILT_IN_ROLES, type Access } from '@/domain/access/sections';
 import type { Action, ActionContext, StampedChange } from '@/domain/records/change';
@@ -90,7 +90,7 @@ export class Replica {
       if (!last) {
         return [];
       }
-      const limit = !options.bulk && exceededLimit(state.plan, this.records, changes);
+      const limit = !options.bulk && findExceededLimit(state.plan, this.records, changes);
       if (limit) {
         throw new LimitReached(limit);
       }

@@ -38,25 +38,38 @@ function growsPast<K extends Kind>(
   );
 }
 
+function getOrderLimitGroup({ status }: Row<'order'>): string | null {
+  return isActiveStatus(status) ? 'active' : null;
+}
+
+/** Returns null for an archived machine. FDM and SLA printers are separate groups. */
+export function getMachineLimitGroup({ archived, type, tech }: Row<'machine'>): string | null {
+  if (archived) {
+    return null;
+  }
+  return type === 'printer' ? `${type} ${tech}` : type;
+}
+
 /**
- * The limit that these changes would go over. Only growth counts, so a workshop
- * that is over a limit after a downgrade can still edit all it has.
+ * Returns the limit of `planId` that `changes` would exceed, or null. Only growth counts, so a
+ * workshop that is over a limit after a downgrade can still edit its records.
  */
-export function exceededLimit(
+export function findExceededLimit(
   planId: PlanId,
   records: Records,
   changes: readonly Change[],
 ): Limit | null {
-  const over = <K extends Kind>(limit: Limit, kind: K, groupOf: Grouping<K>) =>
-    growsPast(records, changes, kind, groupOf, PLANS[planId][limit]) ? limit : null;
-  return (
-    over('templates', 'template', () => 'all') ??
-    over('activeOrders', 'order', order => (isActiveStatus(order.status) ? 'active' : null)) ??
-    over('machinesPerType', 'machine', ({ archived, type, tech }) => {
-      const group = type === 'printer' ? `${type} ${tech}` : type;
-      return archived ? null : group;
-    })
-  );
+  const plan = PLANS[planId];
+  if (growsPast(records, changes, 'template', () => 'all', plan.templates)) {
+    return 'templates';
+  }
+  if (growsPast(records, changes, 'order', getOrderLimitGroup, plan.activeOrders)) {
+    return 'activeOrders';
+  }
+  if (growsPast(records, changes, 'machine', getMachineLimitGroup, plan.machinesPerType)) {
+    return 'machinesPerType';
+  }
+  return null;
 }
 
 export class LimitReached extends Error {

@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { SECTIONS } from '../access/sections';
-import { id, name, server } from './field';
+import { id, instant, name, server } from './field';
 
-/** A member's record id is their user id. */
+/** The record id is the member's user id, or a random id for a pending invitation. */
 export const memberFields = {
   name: server(name),
   email: server(name),
   /** A key of the built-in roles, or the id of a custom role. */
   roleId: server(id),
   status: server(z.enum(['invited', 'active', 'removed'])),
+  /** Set only while `status` is "invited". */
+  invitedBy: server(id.optional()),
+  expiresAt: server(instant.optional()),
 };
 
 export const roleFields = {

@@ -39,12 +39,16 @@ export interface RowWrite {
   row: AnyRow;
   /** Written by an upload, an import or a restore. */
   bulk: boolean;
+  /** The stored row that `row` replaces; undefined for a new record. */
+  previousRow?: AnyRow;
 }
 
 export interface Commit {
   pulse: Pulse;
   rows: RowWrite[];
   device?: { key: string; log: DeviceLog };
+  /** Merged into the workshop's info in the same atomic write. */
+  info?: Partial<WorkshopInfo>;
 }
 
 export interface Decision<Result> {

@@ -27,7 +27,8 @@ export class WorkingCopy {
   }
 
   put(write: RowWrite): void {
-    this.written.set(keyOf(write.kind, write.row.id), write);
+    const key = keyOf(write.kind, write.row.id);
+    this.written.set(key, { ...write, previousRow: this.stored.get(key) });
     this.records.set(write.kind, write.row.id, write.row);
   }
 

@@ -1,0 +1,78 @@
+import { remove, update } from '../records/change';
+import type { Meta, Row } from '../records/kinds';
+import { Refusal } from '../refusal';
+import { admitMember, liveRow, type Admitted } from '../sync/admit';
+import type { WorkshopReader } from '../sync/database';
+import { commitServerChanges } from '../sync/serverChanges';
+import {
+  assertCanManageAccess,
+  commitAsManager,
+  readRoleAccess,
+  type TeamContext,
+} from './permissions';
+
+/** Returns the active members and the pending invitations. */
+export async function readCurrentMembers(reader: WorkshopReader): Promise<Row<'member'>[]> {
+  const rows: Meta[] = await reader.where('member', 'status', ['active', 'invited']);
+  return rows as Row<'member'>[];
+}
+
+async function readManagedMember(reader: WorkshopReader, manager: Admitted, memberId: string) {
+  const member = await liveRow(reader, 'member', memberId);
+  if (!member || member.status === 'removed') {
+    throw new Refusal('team:errors.memberNotFound');
+  }
+  if (memberId === manager.userId) {
+    throw new Refusal('team:errors.ownRights');
+  }
+  assertCanManageAccess(manager, await readRoleAccess(reader, member.roleId));
+  return member;
+}
+
+export function changeMemberRole(context: TeamContext, memberId: string, roleId: string) {
+  return commitAsManager(context, async (reader, manager) => {
+    const member = await readManagedMember(reader, manager, memberId);
+    assertCanManageAccess(manager, await readRoleAccess(reader, roleId));
+    if (member.status === 'invited') {
+      return [update('member', memberId, { roleId, invitedBy: manager.userId })];
+    }
+    return [update('member', memberId, { roleId })];
+  });
+}
+
+/** Removes a member or revokes an invitation. A member's row stays, because history refers to it. */
+export function removeMember(context: TeamContext, memberId: string) {
+  return commitAsManager(context, async (reader, manager) => {
+    const member = await readManagedMember(reader, manager, memberId);
+    if (member.status === 'invited') {
+      return [remove('member', memberId)];
+    }
+    return [update('member', memberId, { status: 'removed' })];
+  });
+}
+
+export function leaveWorkshop({ database, userId, now }: TeamContext): Promise<void> {
+  return database.write(async reader => {
+    const { access } = await admitMember(reader, userId, now);
+    if (access.owner) {
+      throw new Refusal('team:errors.ownerCannotLeave');
+    }
+    const changes = [update('member', userId, { status: 'removed' })];
+    return { result: undefined, commit: await commitServerChanges(reader, changes, now) };
+  });
+}
+
+/** Erases the name, address and drafts of `userId` from a workshop that they do not own. */
+export function eraseMember({ database, userId, now }: TeamContext): Promise<void> {
+  return database.write(async reader => {
+    if (!reader.pulse) {
+      return { result: undefined };
+    }
+    const drafts = await reader.where('draft', 'by', [userId]);
+    const changes = [
+      update('member', userId, { status: 'removed', name: '', email: '' }),
+      ...drafts.map(draft => remove('draft', draft.id)),
+    ];
+    return { result: undefined, commit: await commitServerChanges(reader, changes, now) };
+  });
+}
