@@ -21,10 +21,17 @@ interface Overlays {
   question: (Question & { answer(yes: boolean): void }) | null;
   /** The plan limit that was just run into. */
   limit: Limit | null;
+  /** True while a locked page has focus: sheets, dialogs and header buttons are not drawn. */
+  isHidden: boolean;
 }
 
 /** What floats above the screen or sheet in front. */
-export const useOverlays = create<Overlays>(() => ({ toast: null, question: null, limit: null }));
+export const useOverlays = create<Overlays>(() => ({
+  toast: null,
+  question: null,
+  limit: null,
+  isHidden: false,
+}));
 
 /** The element that draws them, for each sheet to mount inside its modal. */
 export const OverlayLayerContext = createContext<ReactNode>(null);
@@ -36,6 +43,10 @@ export function showToast(toast: Toast | null): void {
 /** The upgrade offer opens over the form, so that what was typed stays. */
 export function showLimit(limit: Limit | null): void {
   useOverlays.setState({ limit });
+}
+
+export function setOverlaysHidden(isHidden: boolean): void {
+  useOverlays.setState({ isHidden });
 }
 
 export function confirm(question: Question): Promise<boolean> {

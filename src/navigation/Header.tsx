@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Stack, Text } from '@/components/common';
+import { useOverlays } from '@/contexts/overlays';
 import { size, space, usePalette } from '@/theme';
 
 interface Props {
@@ -11,11 +12,12 @@ interface Props {
   onBack?(): void;
 }
 
-/** Children stand at the right. */
+/** Renders `children` at the trailing edge. */
 export function Header({ title, onBack, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const { card, border } = usePalette();
   const { top } = useSafeAreaInsets();
+  const isHidden = useOverlays(overlays => overlays.isHidden);
   return (
     <View style={[styles.header, { backgroundColor: card, borderColor: border, paddingTop: top }]}>
       <Stack row gap="xs" style={[styles.bar, onBack && styles.withBack]}>
@@ -23,7 +25,7 @@ export function Header({ title, onBack, children }: PropsWithChildren<Props>) {
         <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={1} grow>
           {title}
         </Text>
-        {children}
+        {!isHidden && children}
       </Stack>
     </View>
   );

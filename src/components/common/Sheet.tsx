@@ -3,7 +3,7 @@ import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OverlayLayerContext } from '@/contexts/overlays';
+import { OverlayLayerContext, useOverlays } from '@/contexts/overlays';
 import { radius, space, useIsWide, usePalette } from '@/theme';
 import { IconButton } from './IconButton';
 import { KeyboardClearance } from './KeyboardClearance';
@@ -34,13 +34,15 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const overlays = useContext(OverlayLayerContext);
-  const look = {
+  const isHidden = useOverlays(state => state.isHidden);
+  const sheetStyle = {
     backgroundColor: card,
     borderColor: border,
     paddingBottom: wide ? 0 : insets.bottom,
   };
   return (
     <Modal
+      visible={!isHidden}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -55,7 +57,7 @@ export function Sheet({
             { backgroundColor: scrim, paddingTop: insets.top + space.xl },
           ]}
         >
-          <View style={[styles.sheet, wide && styles.wideSheet, look]}>
+          <View style={[styles.sheet, wide && styles.wideSheet, sheetStyle]}>
             <Stack row style={styles.header}>
               <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={2}>
                 {title}

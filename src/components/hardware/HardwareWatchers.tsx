@@ -1,3 +1,6 @@
+import { useLockInBackground } from '@/components/lock/lockSession';
+
 export function HardwareWatchers() {
+  useLockInBackground();
   return null;
 }

@@ -8,7 +8,8 @@ export function ConfirmDialog() {
   const { t } = useTranslation();
   const { scrim } = usePalette();
   const question = useOverlays(overlays => overlays.question);
-  if (!question) {
+  const isHidden = useOverlays(overlays => overlays.isHidden);
+  if (!question || isHidden) {
     return null;
   }
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;

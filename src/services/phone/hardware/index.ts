@@ -1,5 +1,6 @@
 import type { HardwareServices } from '../../hardware';
+import { phoneBiometrics } from './biometrics';
 
 export function createPhoneHardwareServices(): HardwareServices {
-  return {};
+  return { biometrics: phoneBiometrics };
 }
