@@ -18,7 +18,7 @@ export interface OrderTotals {
   balance: Exact | null;
 }
 
-function sumPayments(payments: readonly Row<'payment'>[], ...kinds: PaymentKind[]): Exact {
+export function sumPayments(payments: readonly Row<'payment'>[], ...kinds: PaymentKind[]): Exact {
   return sum(payments.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount));
 }
 

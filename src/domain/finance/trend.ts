@@ -1,0 +1,34 @@
+import type { Exact } from '../numbers/exact';
+import type { Records } from '../records/records';
+import { getCalendarPeriod, type Period } from './period';
+import { calculateRevenue } from './revenue';
+import { calculateFinanceSummary } from './summary';
+
+export interface TrendMonth {
+  period: Period;
+  revenue: Exact;
+  profit: Exact | null;
+  /** The change from the previous month. Null if that month had no revenue. */
+  revenueChangePct: Exact | null;
+}
+
+/** Returns `monthCount` months, oldest first, ending with the month of `lastTimestamp`. */
+export function calculateMonthlyTrend(
+  records: Records,
+  lastTimestamp: number,
+  monthCount: number,
+): TrendMonth[] {
+  const baseline = getCalendarPeriod('month', lastTimestamp, -monthCount);
+  let previousRevenue = calculateRevenue(records, baseline).revenue;
+  const months: TrendMonth[] = [];
+  for (let offset = 1 - monthCount; offset <= 0; offset += 1) {
+    const period = getCalendarPeriod('month', lastTimestamp, offset);
+    const { revenue, profit } = calculateFinanceSummary(records, period);
+    const revenueChangePct = previousRevenue.isPositive()
+      ? revenue.minus(previousRevenue).times(100).over(previousRevenue)
+      : null;
+    months.push({ period, revenue, profit, revenueChangePct });
+    previousRevenue = revenue;
+  }
+  return months;
+}
