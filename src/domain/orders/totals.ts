@@ -3,6 +3,8 @@ import type { Row } from '../records/kinds';
 import type { PaymentKind } from '../records/orderFields';
 import type { Records } from '../records/records';
 
+type Payment = Row<'payment'>;
+
 export interface OrderTotals {
   /** Null if any line has no price, or if prices are hidden from this member. */
   total: Exact | null;
@@ -14,31 +16,42 @@ export interface OrderTotals {
   received: Exact;
   tips: Exact;
   refunded: Exact;
+  /**
+   * The part of `refunded` that lowers the sale and is not due again: refunds made after
+   * delivery, less any overpayment that they return.
+   */
+  credited: Exact;
   /** Positive if the client owes it, negative if the workshop does. Null if it is unknown. */
   balance: Exact | null;
 }
 
-export function sumPayments(payments: readonly Row<'payment'>[], ...kinds: PaymentKind[]): Exact {
+export function sumPayments(payments: readonly Payment[], ...kinds: PaymentKind[]): Exact {
   return sum(payments.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount));
 }
 
-/** A refund settles an overpayment. Beyond that it is a credit and never becomes due again. */
-function calculateBalance(amountOwed: Exact, received: Exact, refunded: Exact): Exact {
-  const unpaid = amountOwed.minus(received);
-  if (!unpaid.isNegative()) {
-    return unpaid;
+function calculateCredit(
+  order: Row<'order'> | undefined,
+  payments: readonly Payment[],
+  unpaid: Exact | null,
+): Exact {
+  if (order?.status !== 'delivered' || !unpaid?.isPositive()) {
+    return ZERO;
   }
-  const balanceAfterRefunds = unpaid.plus(refunded);
-  return balanceAfterRefunds.isNegative() ? balanceAfterRefunds : ZERO;
+  const paymentsAfterDelivery = payments.filter(payment => payment.at >= order.statusAt);
+  const refundedAfterDelivery = sumPayments(paymentsAfterDelivery, 'refund');
+  return refundedAfterDelivery.compare(unpaid) < 0 ? refundedAfterDelivery : unpaid;
 }
 
 export function calculateOrderTotals(records: Records, orderId: string): OrderTotals {
+  const order = records.get('order', orderId);
   const lines = records.where('orderLine', 'orderId', orderId);
   const payments = records.where('payment', 'orderId', orderId);
   const total = sumIfKnown(lines.map(line => line.price?.total));
   const received = sumPayments(payments, 'advance', 'payment');
   const refunded = sumPayments(payments, 'refund');
-  const amountOwed = records.get('order', orderId)?.status === 'cancelled' ? ZERO : total;
+  const amountOwed = order?.status === 'cancelled' ? ZERO : total;
+  const unpaid = amountOwed?.minus(received).plus(refunded) ?? null;
+  const credited = calculateCredit(order, payments, unpaid);
   return {
     total,
     tax: sumIfKnown(lines.map(line => line.price?.tax)),
@@ -47,6 +60,7 @@ export function calculateOrderTotals(records: Records, orderId: string): OrderTo
     received,
     tips: sumPayments(payments, 'tip'),
     refunded,
-    balance: amountOwed === null ? null : calculateBalance(amountOwed, received, refunded),
+    credited,
+    balance: unpaid?.minus(credited) ?? null,
   };
 }

@@ -47,13 +47,15 @@ const quoteSchema = z.strictObject({
 
 /** A snapshot of every value on the document, so later edits to other records cannot alter it. */
 const contentSchema = z.strictObject({
+  /** The BCP 47 tag that formats its numbers and dates. */
+  localeTag: z.string().regex(/^[A-Za-z0-9-]{2,64}$/),
   orderNumber: z.int().min(1),
   deadline: day.nullable(),
   seller: partySchema,
   buyer: partySchema.nullable(),
   quote: quoteSchema,
-  /** Advances and payments received. Null on all documents but invoices. */
-  received: amount.nullable(),
+  /** The part of the total that is settled. Null on all documents but invoices. */
+  paid: amount.nullable(),
   footer: note,
   /** The id of a `documentLogo` record. */
   logoId: id.nullable(),

@@ -9,7 +9,7 @@ const A4_POINTS = { width: 595, height: 842 };
 const LETTER_POINTS = { width: 612, height: 792 };
 const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'VE'];
 
-// iOS takes its margins from `padding`, not from `@page`, and defaults to a beige page.
+// Only iOS reads these options. Its defaults are a 10-point margin and a beige page.
 const IOS_PAGE_OPTIONS = { padding: 45, bgColor: '#ffffff' };
 
 async function convertHtmlToPdf(html: string): Promise<Uint8Array> {
