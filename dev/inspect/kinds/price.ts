@@ -36,7 +36,7 @@ function toInput(job: JobFile): PriceInput {
     ...job,
     places,
     fullPlates: job.lastPlate === 'full',
-    stockOf: name => replayLedger(toEntries(job.stock[name] ?? []), places),
+    getStock: name => replayLedger(toEntries(job.stock[name] ?? []), places),
     materials: job.materials.map(({ material, qty }) => ({ itemId: material, qty })),
     machines: job.machines.map(machine => ({
       ...machine,

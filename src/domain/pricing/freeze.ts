@@ -3,23 +3,24 @@ import type { Job, QuotedCost, QuotedPrice, Source } from '../records/calculatio
 import type { Records } from '../records/records';
 import type { Cost } from './cost';
 import type { Price, SaleTerms } from './price';
-import { priceInputFor } from './priceInput';
+import { buildPriceInput } from './priceInput';
 import { priceJob } from './priceJob';
 
-const stored = (value: Exact | null) => value && value.toDecimal();
+const serializeAmount = (value: Exact | null) => value?.toDecimal() ?? null;
 
 function freezeCost(cost: Cost): QuotedCost {
   const { extras, machines } = cost.working;
   return {
-    material: stored(cost.material),
+    material: serializeAmount(cost.material),
     electricity: cost.electricity.toDecimal(),
     wear: cost.wear.toDecimal(),
-    failures: stored(cost.failures),
+    failures: serializeAmount(cost.failures),
     labor: cost.labor.toDecimal(),
-    stockExtras: stored(sumIfKnown(extras.map(line => (line.taking ? line.cost : ZERO)))),
-    otherExtras: sum(extras.map(line => (!line.taking && line.cost) || ZERO)).toDecimal(),
-    total: stored(cost.total),
-    wearByMachine: machines.map(line => line.wear.toDecimal()),
+    stockExtras: serializeAmount(sumIfKnown(extras.map(line => (line.taking ? line.cost : ZERO)))),
+    otherExtras: sum(extras.map(line => (line.taking ? ZERO : (line.cost ?? ZERO)))).toDecimal(),
+    total: serializeAmount(cost.total),
+    wearByMachine: machines.map(line => (line.wear ?? ZERO).toDecimal()),
+    omitted: cost.omitted,
   };
 }
 
@@ -52,7 +53,7 @@ export function freezeMoney(
   { job, source, soldFromStock }: Unpriced,
   clientId: string | null,
 ): { cost: QuotedCost; price: QuotedPrice | null } {
-  const input = priceInputFor(records, job, {
+  const input = buildPriceInput(records, job, {
     ...(source && records.get(source.kind, source.id)),
     clientId,
     // What stands on the shelf can no longer fail.

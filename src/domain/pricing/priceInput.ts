@@ -9,42 +9,46 @@ export const DEFAULT_MARKUP_PCT = '50';
 export const NO_TAX: Tax = { kind: 'share', pct: '0' };
 
 /**
- * Puts money to a job. What `terms` leaves open comes from its client, its
- * sales channel and the workshop's settings.
+ * Adds the rates to `job`. Fields absent from `terms` default to those of its client, its
+ * sales channel and the settings. A rate that is set nowhere is null.
  */
-export function priceInputFor(records: Records, job: Job, terms: Partial<Calculation>): PriceInput {
+export function buildPriceInput(
+  records: Records,
+  job: Job,
+  terms: Partial<Calculation>,
+): PriceInput {
   const settings = settingsOf(records);
   const channel = records.get('channel', terms.channelId);
-  const fee = (name: keyof Fees) => terms[name] ?? channel?.fees[name] ?? '0';
+  const getFee = (name: keyof Fees) => terms[name] ?? channel?.fees[name] ?? '0';
   return {
     ...job,
     places: moneyPlaces(records),
-    stockOf: itemId => getStock(records, itemId),
-    kwhPrice: settings.kwhPrice ?? 0,
+    getStock: itemId => getStock(records, itemId),
+    kwhPrice: settings.kwhPrice ?? null,
     failurePct: terms.failurePct ?? settings.failurePct ?? 0,
     machines: job.machines.map(({ machineId, seconds }) => {
       const machine = records.get('machine', machineId);
       return {
         seconds,
         watts: machine?.watts ?? 0,
-        purchaseCost: machine?.purchaseCost ?? 0,
+        purchaseCost: machine?.purchaseCost ?? null,
         lifetimeHours: machine?.lifetimeHours ?? 1,
         upkeepPerHour: machine?.upkeepPerHour ?? 0,
       };
     }),
     labor: job.labor.map(line => ({
       ...line,
-      rate: terms[`laborRate:${line.kind}`] ?? settings[`laborRate:${line.kind}`] ?? 0,
+      rate: terms[`laborRate:${line.kind}`] ?? settings[`laborRate:${line.kind}`] ?? null,
     })),
     extras: job.extras.map(line => ({
       ...line,
-      amount: terms[`extraAmount:${line.key}`] ?? 0,
+      amount: terms[`extraAmount:${line.key}`] ?? null,
     })),
     fees: {
-      marketplacePct: fee('marketplacePct'),
-      acquiringPct: fee('acquiringPct'),
-      feePerOrder: fee('feePerOrder'),
-      feePerPiece: fee('feePerPiece'),
+      marketplacePct: getFee('marketplacePct'),
+      acquiringPct: getFee('acquiringPct'),
+      feePerOrder: getFee('feePerOrder'),
+      feePerPiece: getFee('feePerPiece'),
     },
     tax: terms.tax ?? settings.tax ?? NO_TAX,
     pricing: terms.pricing ?? {

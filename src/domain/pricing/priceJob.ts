@@ -1,5 +1,5 @@
 import type { Pricing } from '../records/calculationFields';
-import { costJob, type Cost, type CostInput } from './cost';
+import { calculateCost, type Cost, type CostInput } from './cost';
 import { keptShare, listUnitPriceFor, priceAt, type Price, type SaleTerms } from './price';
 
 export interface PriceInput extends CostInput, SaleTerms {
@@ -15,7 +15,7 @@ export type PricedJob = { cost: Cost } & (
 
 /** The one function that prices a job, for every screen, document and the server. */
 export function priceJob(input: PriceInput): PricedJob {
-  const cost = costJob(input);
+  const cost = calculateCost(input);
   if (!keptShare(input).isPositive()) {
     return { cost, price: null, problem: 'nothingKept' };
   }

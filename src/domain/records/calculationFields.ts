@@ -9,11 +9,13 @@ export const EXTRA_KINDS = ['consumables', 'packaging', 'delivery'] as const;
 export const PER_KINDS = ['piece', 'plate', 'order'] as const;
 export const TAX_KINDS = ['share', 'included', 'added'] as const;
 export const PRICING_MODES = ['markup', 'targetProfit', 'manual'] as const;
+const OMITTED_COSTS = ['electricity', 'wear', 'labor', 'extras'] as const;
 
 export type Tech = (typeof TECHS)[number];
 export type Unit = (typeof UNITS)[number];
 export type LaborKind = (typeof LABOR_KINDS)[number];
 export type ExtraKind = (typeof EXTRA_KINDS)[number];
+export type OmittedCost = (typeof OMITTED_COSTS)[number];
 export type Per = (typeof PER_KINDS)[number];
 
 const MAX_LINES = 100;
@@ -131,6 +133,8 @@ const quotedCostSchema = z.strictObject({
   total: amount.nullable(),
   /** In the order of the job's machines; adds up to `wear`. */
   wearByMachine: z.array(amount).max(MAX_LINES),
+  /** Lines that exclude a part because its rate or amount was not set. */
+  omitted: z.array(z.enum(OMITTED_COSTS)).max(OMITTED_COSTS.length).optional(),
 });
 
 const quotedPriceSchema = z.strictObject({
