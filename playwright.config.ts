@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './dev/run/chromium';
-import { HOST, portFor } from './dev/run/ports';
+import { getPort, HOST } from './dev/run/ports';
 
-const baseURL = `http://${HOST}:${portFor('builtApp')}`;
+const baseURL = `http://${HOST}:${getPort('builtApp')}`;
 const vite = (command: string) =>
   `npx vite ${command} --config dev/vite.config.mts --logLevel error`;
 
@@ -25,7 +25,7 @@ export default defineConfig({
     launchOptions: chromiumLaunchOptions(),
   },
   webServer: {
-    command: `${vite('build')} && ${vite('preview')} --host ${HOST} --port ${portFor('builtApp')} --strictPort`,
+    command: `${vite('build')} && ${vite('preview')} --host ${HOST} --port ${getPort('builtApp')} --strictPort`,
     url: baseURL,
     timeout: 300_000,
   },

@@ -1,0 +1,70 @@
+import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
+import type { Callable } from '@/domain/server/callable';
+import { convertToHttpsError } from './errors';
+
+export interface Caller {
+  userId: string;
+  name: string | null;
+  email: string | null;
+  isEmailVerified: boolean;
+  phoneNumber: string | null;
+  /** When the caller last entered credentials, in milliseconds since 1970. */
+  authenticatedAt: number;
+}
+
+interface PublicCallContext {
+  now: number;
+  rawRequest: CallableRequest['rawRequest'];
+  /** Null if the request carries no ID token. */
+  caller: Caller | null;
+}
+
+type CallContext = PublicCallContext & { caller: Caller };
+
+function getCaller({ auth }: CallableRequest): Caller | null {
+  if (!auth) {
+    return null;
+  }
+  return {
+    userId: auth.uid,
+    name: auth.token.name ?? null,
+    email: auth.token.email ?? null,
+    isEmailVerified: auth.token.email_verified === true,
+    phoneNumber: auth.token.phone_number ?? null,
+    authenticatedAt: auth.token.auth_time * 1000,
+  };
+}
+
+/** Returns `{ [callable.name]: function }` for a callable that needs no sign-in. */
+export function createPublicCallable<Request, Response>(
+  callable: Callable<Request, Response>,
+  handleRequest: (request: Request, context: PublicCallContext) => Promise<NoInfer<Response>>,
+) {
+  async function handleCall(call: CallableRequest): Promise<Response> {
+    const parsed = callable.requestSchema.safeParse(call.data);
+    if (!parsed.success) {
+      // Zod's issues can quote the input, so they are not returned.
+      throw new HttpsError('invalid-argument', `Invalid request for ${callable.name}`);
+    }
+    const context = { now: Date.now(), rawRequest: call.rawRequest, caller: getCaller(call) };
+    try {
+      return await handleRequest(parsed.data, context);
+    } catch (error) {
+      throw convertToHttpsError(callable.name, error);
+    }
+  }
+  return { [callable.name]: onCall(handleCall) };
+}
+
+/** Returns `{ [callable.name]: function }` for a callable that rejects signed-out callers. */
+export function createCallable<Request, Response>(
+  callable: Callable<Request, Response>,
+  handleRequest: (request: Request, context: CallContext) => Promise<NoInfer<Response>>,
+) {
+  return createPublicCallable(callable, (request, { caller, ...context }) => {
+    if (!caller) {
+      throw new HttpsError('unauthenticated', `${callable.name} requires a signed-in caller`);
+    }
+    return handleRequest(request, { ...context, caller });
+  });
+}

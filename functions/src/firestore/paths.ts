@@ -1,0 +1,13 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+export function getWorkshopsCollection(firestore: Firestore) {
+  return firestore.collection('workshops');
+}
+
+export function getPulseRef(workshopRef: DocumentReference) {
+  return workshopRef.collection('sync').doc('pulse');
+}
+
+export function getDeviceLogRef(workshopRef: DocumentReference, deviceKey: string) {
+  return workshopRef.collection('deviceLogs').doc(deviceKey);
+}

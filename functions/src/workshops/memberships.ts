@@ -1,0 +1,51 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { PLANS } from '@/domain/access/plans';
+import { SOLE_ID } from '@/domain/records/kinds';
+import type { Membership } from '@/domain/server/syncCallables';
+import { admitMember, liveRow } from '@/domain/sync/admit';
+import { SyncStop } from '@/domain/sync/protocol';
+import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
+
+/** Resolves to null if `userId` is not an active member of `workshop`. */
+async function readMembership(
+  workshop: FirestoreWorkshop,
+  userId: string,
+  now: number,
+): Promise<Membership | null> {
+  try {
+    return await workshop.read(async reader => {
+      const { access, plan } = await admitMember(reader, userId, now);
+      const [info, settings] = await Promise.all([
+        reader.info(),
+        liveRow(reader, 'settings', SOLE_ID),
+      ]);
+      return {
+        workshopId: workshop.ref.id,
+        workshopName: settings?.name ?? '',
+        access,
+        plan,
+        planUntil: info?.planUntil ?? null,
+        canSync: access.owner ? PLANS[plan].sync : PLANS[plan].members,
+      };
+    });
+  } catch (error) {
+    if (error instanceof SyncStop) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Lists the workshops in which `userId` is an active member. */
+export async function listMemberships(
+  firestore: Firestore,
+  userId: string,
+  now: number,
+): Promise<Membership[]> {
+  const { docs } = await firestore.collectionGroup('member').where('id', '==', userId).get();
+  const workshopIds = docs.flatMap(snapshot => snapshot.ref.parent.parent?.id ?? []);
+  const memberships = await Promise.all(
+    workshopIds.map(id => readMembership(new FirestoreWorkshop(firestore, id), userId, now)),
+  );
+  return memberships.filter(membership => membership !== null);
+}

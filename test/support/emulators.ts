@@ -1,0 +1,37 @@
+import { decodeErrorDetails } from '@/domain/server/callable';
+import { region } from '../../deployment.json';
+import { getPort, HOST } from '../../dev/run/ports';
+import { PROJECT_ID } from '../../dev/server/project';
+
+async function postJson(url, body, headers = {}) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+  return response.json();
+}
+
+async function fetchIdToken({ email, password }) {
+  const url = `http://${HOST}:${getPort('auth')}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator`;
+  const { idToken, error } = await postJson(url, { email, password, returnSecureToken: true });
+  if (error) {
+    throw new Error(`Sign-in as ${email} failed: ${error.message}`);
+  }
+  return idToken;
+}
+
+/**
+ * Calls `callable` on the Functions emulator as `user`, or signed out if `user` is null.
+ * Rejects with the server's `Refusal`, `SyncStop` or an `Error`, each with `status` set.
+ */
+export async function callFunction(user, callable, request = {}) {
+  const url = `http://${HOST}:${getPort('functions')}/${PROJECT_ID}/${region}/${callable.name}`;
+  const headers = user ? { Authorization: `Bearer ${await fetchIdToken(user)}` } : {};
+  const { result, error } = await postJson(url, { data: request }, headers);
+  if (error) {
+    const decodedError = decodeErrorDetails(error.details) ?? new Error(error.message);
+    throw Object.assign(decodedError, { status: error.status });
+  }
+  return result;
+}
