@@ -41,6 +41,8 @@ export const entryFields = {
   usedBefore: plain(qty.optional()),
   /** The number of equal spools, bottles or packs in a receipt. */
   packCount: plain(z.int().min(1).max(RULES.count.max).optional()),
+  /** Set on the waste of a failed print: how far the print got. */
+  failedAtPct: plain(decimal(RULES.share).optional()),
   orderId: plain(id.optional()),
   lineId: plain(id.optional()),
   /** Set on an order's deduction: its original `qty`, which corrections leave unchanged. */

@@ -1,4 +1,4 @@
-import { exact, QTY_PLACES, type Decimal, type Exact, type Numeric } from '../numbers/exact';
+import { exact, type Decimal, type Exact, type Numeric } from '../numbers/exact';
 
 const PLA_DENSITY = '1.24';
 export const RESIN_DENSITY = '1.1';
@@ -37,6 +37,7 @@ export function getDefaultDensity(type: string): Decimal {
   return match ? match[1] : PLA_DENSITY;
 }
 
+/** Rounds to a whole millilitre, since `density` is rarely known to more than three digits. */
 export function convertGramsToMl(grams: Numeric, density: Numeric): Exact {
-  return exact(grams).over(density).round(QTY_PLACES);
+  return exact(grams).over(density).round(0);
 }

@@ -51,14 +51,18 @@ export function getProductionHistory(records: Records, itemId: string): Producti
   return history;
 }
 
-/** Whether `itemId` is `componentId`, or was produced from it directly or through other goods. */
-export function dependsOnItem(records: Records, itemId: string, componentId: string): boolean {
+/** Returns `itemId` and every item that it was produced from, directly or through other goods. */
+export function collectSourceItemIds(records: Records, itemId: string): Set<string> {
   // A Set iterates over elements added during iteration, and visits each once.
-  const reachableIds = new Set([itemId]);
-  for (const id of reachableIds) {
-    getProductionHistory(records, id).componentIds.forEach(nextId => reachableIds.add(nextId));
+  const itemIds = new Set([itemId]);
+  for (const id of itemIds) {
+    getProductionHistory(records, id).componentIds.forEach(nextId => itemIds.add(nextId));
   }
-  return reachableIds.has(componentId);
+  return itemIds;
+}
+
+export function dependsOnItem(records: Records, itemId: string, componentId: string): boolean {
+  return collectSourceItemIds(records, itemId).has(componentId);
 }
 
 export function getProductionReceiptId(productionId: string): string {

@@ -1,0 +1,69 @@
+import type { Decimal } from '../numbers/exact';
+import { update, type Action } from '../records/change';
+import type { Records } from '../records/records';
+import { Refusal } from '../refusal';
+import { isDeduction, type Entry } from './entry';
+import { resolveEntryTime } from './entryTime';
+
+/** Holds only the values that the user changed, so that a teammate's other edits survive. */
+export interface Correction {
+  qty?: Decimal;
+  paid?: Decimal | null;
+  shipping?: Decimal | null;
+  day?: string;
+  note?: string;
+}
+
+function requireEntry(records: Records, entryId: string): Entry {
+  const entry = records.get('entry', entryId);
+  if (!entry) {
+    throw new Refusal('stock:errors.entryMissing');
+  }
+  return entry;
+}
+
+export function correctEntry(entryId: string, { day, ...fields }: Correction): Action {
+  return ({ records, now }) => {
+    const entry = requireEntry(records, entryId);
+    if (day === undefined) {
+      return [update('entry', entryId, fields)];
+    }
+    return [update('entry', entryId, { ...fields, at: resolveEntryTime(entry.type, day, now) })];
+  };
+}
+
+/** A model's "To stock" is one action, so its receipt is voided and restored with its uses. */
+function listActionEntries(records: Records, entry: Entry): readonly Entry[] {
+  if (entry.type === 'receipt' && entry.productionId !== undefined) {
+    return records.where('entry', 'productionId', entry.productionId);
+  }
+  return [entry];
+}
+
+export function voidEntry(entryId: string): Action {
+  return ({ records }) =>
+    listActionEntries(records, requireEntry(records, entryId)).map(entry =>
+      update('entry', entry.id, { voided: true }),
+    );
+}
+
+/**
+ * An order's deduction and its move to stock are redone from the order under a new generation.
+ * Restoring the old one as well, perhaps on another device, would count them twice.
+ */
+export function canRestoreEntry(entry: Entry): boolean {
+  const isLineReceipt = entry.type === 'receipt' && entry.orderId !== undefined;
+  return !isDeduction(entry) && !isLineReceipt;
+}
+
+export function restoreEntry(entryId: string): Action {
+  return ({ records }) => {
+    const entry = requireEntry(records, entryId);
+    if (!canRestoreEntry(entry)) {
+      throw new Refusal('stock:entry.redoFromOrder');
+    }
+    return listActionEntries(records, entry).map(({ id }) =>
+      update('entry', id, { voided: false }),
+    );
+  };
+}
