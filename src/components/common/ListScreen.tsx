@@ -4,6 +4,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { size, space } from '@/theme';
 import { KeyboardClearance } from './KeyboardClearance';
 import { LongList } from './LongList';
+import { ScreenFooter } from './ScreenFooter';
 
 interface Props<Item> {
   /** Search, buttons and chips, which stay above the list. */
@@ -14,6 +15,8 @@ interface Props<Item> {
   keyOf(item: Item): string;
   renderItem(item: Item): ReactElement;
   empty: ReactNode;
+  /** Fixed below the list. */
+  footer?: ReactNode;
 }
 
 export function ListScreen<Item>({
@@ -23,9 +26,11 @@ export function ListScreen<Item>({
   keyOf,
   renderItem,
   empty,
+  footer,
 }: Props<Item>) {
-  const paddingBottom = space.lg + useBottomInset();
-  const top = (
+  const bottomInset = useBottomInset();
+  const paddingBottom = space.lg + (footer ? 0 : bottomInset);
+  const listHeader = (
     <View style={[styles.column, !toolbar && styles.first, !!header && styles.header]}>
       {header}
     </View>
@@ -38,7 +43,7 @@ export function ListScreen<Item>({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.fill, { paddingBottom }]}
         >
-          {top}
+          {listHeader}
           <View style={[styles.column, styles.fill]}>{empty}</View>
         </ScrollView>
       ) : (
@@ -48,10 +53,11 @@ export function ListScreen<Item>({
           renderItem={({ item }) => (
             <View style={[styles.column, styles.item]}>{renderItem(item)}</View>
           )}
-          ListHeaderComponent={top}
+          ListHeaderComponent={listHeader}
           contentContainerStyle={{ paddingBottom }}
         />
       )}
+      {footer ? <ScreenFooter maxWidth={size.column}>{footer}</ScreenFooter> : null}
     </KeyboardClearance>
   );
 }

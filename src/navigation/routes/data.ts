@@ -1,4 +1,5 @@
 import BackupScreen from '@/screens/backup/BackupScreen';
+import StockImportScreen from '@/screens/stockImport/StockImportScreen';
 import type { Routes } from '../route';
 
 export type DataParams = {
@@ -6,6 +7,12 @@ export type DataParams = {
   Backup: undefined;
 };
 
-export const dataRoutes: Partial<Routes<DataParams>> = {
+export const dataRoutes: Routes<DataParams> = {
+  StockImport: {
+    screen: StockImportScreen,
+    path: 'import-spools',
+    title: 'stockImport:title',
+    sections: ['stock'],
+  },
   Backup: { screen: BackupScreen, path: 'backup', title: 'backup:title', locked: true },
 };
