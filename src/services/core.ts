@@ -21,9 +21,16 @@ export interface TextSharing {
   copy(text: string): Promise<void>;
 }
 
+/** Only browsers need this: on a phone, an active gesture already stops its scroll views. */
+export interface TouchScrollGuard {
+  /** Blocks touch scrolling whenever `isBlocked` returns true. Returns an uninstall function. */
+  install(isBlocked: () => boolean): () => void;
+}
+
 export interface CoreServices {
   device: Device;
   locale: Locale;
   files: Files;
   textSharing: TextSharing;
+  touchScrollGuard?: TouchScrollGuard;
 }

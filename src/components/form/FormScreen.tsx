@@ -5,27 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../common';
 import { confirmDiscard, submitter, type SavingForm } from './formSaving';
 
-/** A form that fills a page. It goes back once saved, and asks before dropping what was typed. */
+interface Props<Values extends FieldValues> extends SavingForm<Values> {
+  /** Replaces the default of navigating back after a save. */
+  onSaved?(): void;
+}
+
+/** A full-screen form that asks for confirmation before discarding unsaved input. */
 export function FormScreen<Values extends FieldValues>({
   children,
+  onSaved,
   ...saving
-}: PropsWithChildren<SavingForm<Values>>) {
+}: PropsWithChildren<Props<Values>>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: saving.form.control });
-  const saved = useRef(false);
+  const isSaved = useRef(false);
   usePreventRemove(isDirty, async ({ data }) => {
-    if (saved.current || (await confirmDiscard())) {
+    if (isSaved.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
-  const save = submitter(saving, () => {
-    saved.current = true;
-    navigation.goBack();
+  const submitForm = submitter(saving, () => {
+    isSaved.current = true;
+    if (onSaved) {
+      onSaved();
+    } else {
+      navigation.goBack();
+    }
   });
   return (
     <Screen
-      footer={<Button variant="primary" label={saving.saveLabel ?? t('save')} onPress={save} />}
+      footer={
+        <Button variant="primary" label={saving.saveLabel ?? t('save')} onPress={submitForm} />
+      }
     >
       {children}
     </Screen>

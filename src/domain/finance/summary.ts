@@ -31,7 +31,7 @@ export interface FinanceSummary extends PeriodRevenue {
   marginPct: Exact | null;
 }
 
-function calculateOrderResult(records: Records, sale: OrderSale): OrderResult {
+export function calculateOrderResult(records: Records, sale: OrderSale): OrderResult {
   const cost = sumIfKnown(sale.lines.map(line => calculateActualCost(records, line)));
   const profit = sale.hasUnpricedLine ? null : calculateSaleProfit(sale, cost);
   return { sale, cost, profit };

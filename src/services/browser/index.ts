@@ -4,6 +4,7 @@ import { systemDevice } from '../systemDevice';
 import { systemLocale } from '../systemLocale';
 import { browserFiles } from './files';
 import { browserTextSharing } from './textSharing';
+import { browserTouchScrollGuard } from './touchScrollGuard';
 import { createBrowserModelServices } from './models';
 import { createBrowserDocumentServices } from './documents';
 import { createBrowserOfficeServices } from './office';
@@ -17,6 +18,7 @@ export function browserServices(): Services {
     locale: systemLocale(),
     files: browserFiles,
     textSharing: browserTextSharing,
+    touchScrollGuard: browserTouchScrollGuard,
     ...createBrowserModelServices(),
     ...createBrowserDocumentServices(),
     ...createBrowserOfficeServices(),

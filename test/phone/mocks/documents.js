@@ -1,0 +1,2 @@
+/* eslint-env jest */
+jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
