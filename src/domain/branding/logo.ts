@@ -1,4 +1,5 @@
-import { byteLength } from 'base64-js';
+import { byteLength, toByteArray } from 'base64-js';
+import type { MadeFile } from '../files';
 import { MAX_LOGO_BYTES } from '../records/workshopFields';
 import { Refusal } from '../refusal';
 
@@ -26,4 +27,10 @@ export function buildLogoDataUri(base64: string): string {
     throw new Refusal('settings:logo.errors.tooDetailed');
   }
   return `data:${signature.mimeType};base64,${base64}`;
+}
+
+/** `dataUri` must come from `buildLogoDataUri`. */
+export function buildLogoFile(dataUri: string): MadeFile {
+  const [format, base64 = ''] = dataUri.replace('data:image/', '').split(';base64,');
+  return { name: `logo.${format}`, mimeType: `image/${format}`, bytes: toByteArray(base64) };
 }

@@ -61,6 +61,21 @@ export function searchClients<Item extends Searchable>(
   });
 }
 
+export interface ClientFilter {
+  query: string;
+  /** Null matches every category. */
+  category: string | null;
+  archived: boolean;
+}
+
+export function filterClients(clients: readonly Client[], filter: ClientFilter): readonly Client[] {
+  const category = filter.category === null ? null : foldText(filter.category);
+  const candidates = clients
+    .filter(client => client.archived === filter.archived)
+    .filter(client => category === null || foldText(client.category) === category);
+  return searchClients(candidates, filter.query);
+}
+
 /** The categories in use, each under the spelling that came first. */
 export function categoriesOf(clients: readonly Client[]): string[] {
   const spellings = new Map<string, string>();

@@ -1,6 +1,8 @@
 import type { Tech } from '../records/calculationFields';
-import type { Fields } from '../records/kinds';
+import type { Fields, Row } from '../records/kinds';
+import type { Records } from '../records/records';
 import type { MachineType } from '../records/workshopFields';
+import { byName, foldText, wordMatcher } from '../search';
 
 /** The five types of machine, with filament and resin printers told apart. */
 export const MACHINE_GROUPS = [
@@ -50,4 +52,30 @@ export function freeName(name: string, machines: readonly { name: string }[]): s
     free = `${name} #${number}`;
   }
   return free;
+}
+
+/** Returns every machine, in the order of `MACHINE_GROUPS` and by name within a group. */
+export function listMachines(records: Records): Row<'machine'>[] {
+  const machines = [...records.all('machine')].sort(byName);
+  return MACHINE_GROUPS.flatMap(group => machines.filter(machine => groupOf(machine) === group));
+}
+
+export type MachineFilter = MachineGroup | 'all' | 'archived';
+
+function isInFilter(machine: Row<'machine'>, filter: MachineFilter): boolean {
+  if (machine.archived) {
+    return filter === 'archived';
+  }
+  return filter === 'all' || filter === groupOf(machine);
+}
+
+export function filterMachines(
+  machines: readonly Row<'machine'>[],
+  filter: MachineFilter,
+  query: string,
+): Row<'machine'>[] {
+  const hasQueryWords = wordMatcher(query);
+  return machines
+    .filter(machine => isInFilter(machine, filter))
+    .filter(({ name, brand, model }) => hasQueryWords(foldText(`${name} ${brand} ${model}`)));
 }

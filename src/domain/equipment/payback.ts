@@ -82,10 +82,13 @@ export function calculatePayback(records: Records, machine: Row<'machine'>): Pay
   return { wear, profit, earned, paybackPct, unknownLineCount };
 }
 
-/** Sums the print timers of `machineId` up to `now`. */
-export function calculateHoursRun(records: Records, machineId: string, now: number): Exact {
+/** Sums a printer's timers up to `now`. Other machines have no timers and use their hours sold. */
+export function calculateHoursRun(records: Records, machine: Row<'machine'>, now: number): Exact {
+  if (machine.type !== 'printer') {
+    return calculateHoursSold(records, machine.id);
+  }
   const totalSeconds = records
-    .where('printJob', 'machineId', machineId)
+    .where('printJob', 'machineId', machine.id)
     .reduce((seconds, printJob) => seconds + calculateElapsedSeconds(printJob, now), 0);
   return exact(totalSeconds).over(SECONDS_PER_HOUR);
 }

@@ -1,6 +1,7 @@
+import { differenceInCalendarMonths } from 'date-fns';
 import type { Exact } from '../numbers/exact';
 import type { Records } from '../records/records';
-import { getCalendarPeriod, type Period } from './period';
+import { getCalendarPeriod, getLatestTimestamp, type Period } from './period';
 import { calculateRevenue } from './revenue';
 import { calculateFinanceSummary } from './summary';
 
@@ -10,6 +11,17 @@ export interface TrendMonth {
   profit: Exact | null;
   /** The change from the previous month. Null if that month had no revenue. */
   revenueChangePct: Exact | null;
+}
+
+const MIN_MONTH_COUNT = 6;
+const MAX_MONTH_COUNT = 12;
+
+/** Covers the months of `period` up to `now`, extended or cut at the start to 6–12 months. */
+export function getTrendRange(period: Period, now: number) {
+  const lastMonthStart = getCalendarPeriod('month', getLatestTimestamp(period, now)).from;
+  const periodMonthCount = differenceInCalendarMonths(lastMonthStart, period.from) + 1;
+  const monthCount = Math.min(MAX_MONTH_COUNT, Math.max(MIN_MONTH_COUNT, periodMonthCount));
+  return { lastMonthStart, monthCount };
 }
 
 /** Returns `monthCount` months, oldest first, ending with the month of `lastTimestamp`. */

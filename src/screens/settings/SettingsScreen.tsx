@@ -9,6 +9,7 @@ import {
 } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, RowGroup, Screen, Section } from '@/components/common';
+import { LockToggle } from '@/components/lock/LockToggle';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
 import { ThemeField } from '@/components/settings/ThemeField';
 import { WorkshopNameRow } from '@/components/settings/WorkshopNameRow';
@@ -64,6 +65,7 @@ export default function SettingsScreen() {
         </Card>
         {deviceRows.length > 0 && <RowGroup>{deviceRows}</RowGroup>}
       </Section>
+      <LockToggle />
       {accountRows.length > 0 && (
         <Section title={t('groups.account')}>
           <RowGroup>{accountRows}</RowGroup>

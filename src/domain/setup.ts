@@ -1,0 +1,28 @@
+import type { Records } from './records/records';
+import { settingsOf } from './records/settings';
+import { listLowStockItems } from './stock/lowStock';
+
+export const SETUP_STEPS = ['printer', 'material', 'rates'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
+/** Returns the inputs of a complete cost that the workshop already has. */
+export function listCompletedSetupSteps(records: Records): SetupStep[] {
+  const isCompleted: Record<SetupStep, boolean> = {
+    printer: records.all('machine').some(machine => machine.type === 'printer'),
+    material: records
+      .all('item')
+      .some(({ category }) => category === 'filament' || category === 'resin'),
+    rates: settingsOf(records).kwhPrice != null,
+  };
+  return SETUP_STEPS.filter(step => isCompleted[step]);
+}
+
+/** True until the workshop has an order, a print timer, a use of stock or a low item. */
+export function isNewWorkshop(records: Records): boolean {
+  return (
+    records.all('order').length === 0 &&
+    records.all('printJob').length === 0 &&
+    records.all('entry').every(entry => entry.type === 'receipt') &&
+    listLowStockItems(records).length === 0
+  );
+}
