@@ -10,8 +10,8 @@ import { useShortageConfirmation } from './useShortageConfirmation';
 export const MAX_PREVIEW_ORDERS = 20;
 
 /**
- * Like `useCommit`, for an action that adds ledger entries. It first asks the user to confirm any
- * new shortage, and any change that a back-dated entry makes to other orders' actual costs.
+ * Like `useCommit`, for an action on the ledger. It first asks the user to confirm any new
+ * shortage, and any change to the actual cost of orders other than the entries' own.
  */
 export function useLedgerCommit(): (action: Action) => Promise<boolean> {
   const { t } = useTranslation(['stock', 'common']);
@@ -44,7 +44,9 @@ export function useLedgerCommit(): (action: Action) => Promise<boolean> {
   return async action => {
     const changes = action(replica.context());
     const preview = previewLedgerChanges(replica.records, changes);
-    const ownOrderIds = changes.map(change => change.fields.orderId);
+    const ownOrderIds = changes.map(
+      ({ id, fields }) => fields.orderId ?? replica.records.get('entry', id)?.orderId,
+    );
     const otherOrders = preview.orders.filter(({ order }) => !ownOrderIds.includes(order.id));
     if (!(await confirmShortages(preview.shortages))) {
       return false;

@@ -5,7 +5,7 @@ import type { ItemCategory } from '@/domain/records/stockFields';
 import type { ItemFields } from '@/domain/stock/items';
 import { radius, usePalette } from '@/theme';
 
-const CATEGORY_ICONS: Record<ItemCategory, LucideIcon> = {
+export const CATEGORY_ICONS: Record<ItemCategory, LucideIcon> = {
   filament: Spool,
   resin: Droplet,
   packaging: Package,

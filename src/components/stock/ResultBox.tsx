@@ -6,6 +6,7 @@ export interface ResultRow {
   label: string;
   value: string;
   tone?: Tone;
+  testID?: string;
 }
 
 interface Props {

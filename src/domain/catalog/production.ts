@@ -9,7 +9,7 @@ import { buildItemFields } from '../stock/items';
 import { calculateJobDemand } from '../stock/jobDemand';
 import { createDeduction, listPendingLineDeductions } from '../stock/orderDeduction';
 import { getProductionReceiptId, isLineInStock } from '../stock/productionRuns';
-import { buildModelJob, getModelSource, requireModel } from './jobs';
+import { buildModelJob, getModelSource, requireModel, type Model } from './jobs';
 
 type Production = Fields<'production'>;
 
@@ -32,6 +32,13 @@ export function estimateProductionCost({ cost }: Production): Exact | null {
     return null;
   }
   return sumIfKnown([cost.material, cost.stockExtras, sumOtherProductionCosts(cost)]);
+}
+
+/** Returns the current cost of one piece of `model` when a full plate is made. */
+export function estimatePieceCost(records: Records, model: Model): Exact | null {
+  const quantity = records.get('template', model.templateId)?.piecesPerPlate ?? 1;
+  const plateCost = estimateProductionCost(planProduction(records, model.id, quantity));
+  return plateCost?.over(quantity) ?? null;
 }
 
 /** The receipt stores no amount: `getStock` derives it from the production and its uses. */

@@ -31,6 +31,10 @@ export const EMPTY_FILTER: InventoryFilter = {
   isArchived: false,
 };
 
+export function isFilterActive({ query, shelf, isLowOnly, isArchived }: InventoryFilter): boolean {
+  return query.trim() !== '' || shelf !== '' || isLowOnly || isArchived;
+}
+
 /** Returns the items that match `filter`, by tab and sorted by name. */
 export function filterInventory(
   records: Records,

@@ -1,4 +1,5 @@
 import type { Unit } from '../records/calculationFields';
+import { update, type Action } from '../records/change';
 import type { Fields, Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import type { ItemCategory } from '../records/stockFields';
@@ -37,6 +38,10 @@ export function buildItemFields(
     shelf: overrides.shelf?.trim() ?? '',
     archived: overrides.archived ?? false,
   };
+}
+
+export function setItemArchived(itemId: string, archived: boolean): Action {
+  return () => [update('item', itemId, { archived })];
 }
 
 const sortedItemsCache = new WeakMap<readonly Item[], readonly Item[]>();

@@ -60,6 +60,19 @@ function listAutomaticDeductions(records: Records, orderId: string): PendingDedu
   return listPendingDeductions(records, orderId).filter(deduction => deduction.isAutomatic);
 }
 
+function isOrderReady(records: Records, orderId: string): boolean {
+  const status = records.get('order', orderId)?.status;
+  return status === 'ready' || status === 'delivered';
+}
+
+/** Whether the order is on its way to Ready, and will deduct something when it gets there. */
+export function isAwaitingDeduction(records: Records, orderId: string): boolean {
+  if (isOrderReady(records, orderId) || records.get('order', orderId)?.status === 'cancelled') {
+    return false;
+  }
+  return listAutomaticDeductions(records, orderId).length > 0;
+}
+
 export function createDeduction(deduction: PendingDeduction, timestamp: number): Change {
   const qty = deduction.qty.toDecimal();
   return create('entry', deduction.entryId, {
@@ -102,8 +115,7 @@ export function listUndoableDeductions(records: Records, orderId: string): Entry
 /** Voids the order's deductions. Waste and uses logged by hand stay. */
 export function undoOrderDeduction(orderId: string): Action {
   return ({ records }) => {
-    const status = records.get('order', orderId)?.status;
-    const deductWhenReady = status !== 'ready' && status !== 'delivered';
+    const deductWhenReady = !isOrderReady(records, orderId);
     return listUndoableDeductions(records, orderId).map(entry =>
       update('entry', entry.id, { voided: true, deductWhenReady }),
     );

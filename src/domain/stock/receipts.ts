@@ -1,12 +1,13 @@
-import { exact, type Decimal, type Exact } from '../numbers/exact';
+import { exact, QTY_PLACES, sum, ZERO, type Decimal, type Exact } from '../numbers/exact';
 import { create, type Action } from '../records/change';
 import type { Unit } from '../records/calculationFields';
 import type { Records } from '../records/records';
 import type { Entry } from './entry';
 import { resolveEntryTime } from './entryTime';
-import { getStock, type ItemStock } from './getStock';
+import { findMovement, getStock, type ItemStock } from './getStock';
 import { convertGramsToMl } from './materials';
 import { collectSourceItemIds } from './productionRuns';
+import { qtyLeftIn, type Lot } from './queue';
 import { findOpenShortage } from './shortages';
 
 interface Packs {
@@ -85,4 +86,18 @@ export function findLastPackSize(stock: ItemStock): Decimal | null {
   }
   const packSize = exact(receipt.qty).over(receipt.packCount ?? 1);
   return packSize.ceil().toDecimal();
+}
+
+/** Returns the stock on every spool but the one in use, so that weighing that one keeps the rest. */
+export function calculateQtyOnOtherSpools(stock: ItemStock): Exact {
+  const [lotInUse] = stock.lots;
+  if (!lotInUse) {
+    return ZERO;
+  }
+  const findLotEntry = (lot: Lot) => findMovement(stock, lot.batch.entryId)?.entry;
+  const spoolSize = lotInUse.batch.size.over(findLotEntry(lotInUse)?.packCount ?? 1);
+  const fullSpoolCount = qtyLeftIn(lotInUse).over(spoolSize).ceil().minus(1);
+  // The gain of an earlier count is a batch, but not a spool of its own.
+  const laterSpools = stock.lots.slice(1).filter(lot => findLotEntry(lot)?.type === 'receipt');
+  return sum([spoolSize.times(fullSpoolCount), ...laterSpools.map(qtyLeftIn)]).round(QTY_PLACES);
 }
