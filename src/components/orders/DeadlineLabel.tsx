@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Tone } from '@/theme';
 
 /** Shows the deadline of an active order, or the date on which a closed order was closed. */
-export function DeadlineLabel({ order, now }: { order: Row<'order'>; now: number }) {
+export function DeadlineLabel({ order, today }: { order: Row<'order'>; today: number }) {
   const { t } = useTranslation('orders');
   const format = useFormat();
   if (!isActiveStatus(order.status)) {
@@ -21,19 +21,23 @@ export function DeadlineLabel({ order, now }: { order: Row<'order'>; now: number
     );
   }
   if (order.deadline === null) {
-    return null;
+    return (
+      <Text variant="small" tone="quiet">
+        {t('deadline.none')}
+      </Text>
+    );
   }
 
   let icon = CalendarClock;
   let tone: Tone = 'quiet';
   let label = format.date(order.deadline);
-  if (isOverdue(order, now)) {
+  if (isOverdue(order, today)) {
     icon = TriangleAlert;
     tone = 'danger';
     label = t('deadline.overdue', {
-      count: differenceInCalendarDays(now, parseISO(order.deadline)),
+      count: differenceInCalendarDays(today, parseISO(order.deadline)),
     });
-  } else if (order.deadline === dayOf(now)) {
+  } else if (order.deadline === dayOf(today)) {
     tone = 'warning';
     label = t('deadline.today');
   }

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { ArrowRightLeft } from 'lucide-react-native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, Stack, Text } from '@/components/common';
+import { Badge, Card, IconButton, Stack, Text } from '@/components/common';
 import { listOrderLines } from '@/domain/orders/lines';
+import { isUnprofitable } from '@/domain/orders/profit';
 import { isOverdue } from '@/domain/orders/schedule';
 import { calculateOrderTotals } from '@/domain/orders/totals';
 import type { Row } from '@/domain/records/kinds';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
-import { useAccess, useReplica } from '@/hooks/useReplica';
+import { useAccess } from '@/hooks/useReplica';
+import { useStartOfToday } from '@/hooks/useStartOfToday';
 import { formatLineTitle } from '@/i18n/orderText';
 import { useOpenRoutes } from '@/navigation/openRoutes';
 import { size, space } from '@/theme';
@@ -24,30 +27,31 @@ interface Props {
   /** Replaces the default of opening the order. */
   onPress?(): void;
   /** Adds the "Move to" button. */
-  onMovePress?(): void;
+  onMovePress?(orderId: string): void;
 }
 
-export function OrderCard({ order, hideStatus, onPress, onMovePress }: Props) {
+export const OrderCard = memo(({ order, hideStatus, onPress, onMovePress }: Props) => {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const format = useFormat();
   const { seeMoney } = useAccess();
-  const now = useReplica().now();
+  const today = useStartOfToday();
   const canOpen = useOpenRoutes().includes('Order');
-  const { client, lines, total } = useRecords(
+  const { client, lines, total, hasLoss } = useRecords(
     records => ({
       client: records.get('client', order.clientId),
       lines: listOrderLines(records, order.id),
       total: calculateOrderTotals(records, order.id).total,
+      hasLoss: isUnprofitable(records, order),
     }),
-    [order.id, order.clientId],
+    [order],
   );
   const openOrder = () => navigation.navigate('Order', { id: order.id });
 
   return (
     <View testID={`order-card-${order.number}`}>
       <Card
-        tone={isOverdue(order, now) ? 'danger' : undefined}
+        tone={isOverdue(order, today) ? 'danger' : undefined}
         onPress={canOpen ? (onPress ?? openOrder) : undefined}
         style={styles.card}
       >
@@ -74,7 +78,8 @@ export function OrderCard({ order, hideStatus, onPress, onMovePress }: Props) {
         </Stack>
         <Stack row wrap gap="sm" style={onMovePress && styles.footerWithButton}>
           {!hideStatus && <StatusBadge status={order.status} />}
-          <DeadlineLabel order={order} now={now} />
+          <DeadlineLabel order={order} today={today} />
+          {hasLoss && <Badge label={t('profit.unprofitable')} tone="danger" />}
         </Stack>
       </Card>
       {onMovePress && (
@@ -82,13 +87,13 @@ export function OrderCard({ order, hideStatus, onPress, onMovePress }: Props) {
           <IconButton
             icon={ArrowRightLeft}
             label={t('move.order', { number: order.number })}
-            onPress={onMovePress}
+            onPress={() => onMovePress(order.id)}
           />
         </View>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md, gap: space.sm },

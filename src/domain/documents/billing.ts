@@ -3,7 +3,7 @@ import type { Records } from '../records/records';
 import { settingsOf } from '../records/settings';
 import type { BillingDetails } from '../records/workshopFields';
 
-type MissingBilling = 'workshopDetails' | 'client' | 'clientDetails';
+export type MissingBilling = 'workshopDetails' | 'client' | 'clientDetails';
 
 /** A name and an address are required. Private buyers and small sellers have no tax ID. */
 function hasBillingDetails({

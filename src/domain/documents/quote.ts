@@ -5,8 +5,8 @@ import type { Quote, QuoteLine } from '../records/documentFields';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { settingsOf } from '../records/settings';
+import type { QuoteTotals } from './totalRows';
 
-type QuoteTotals = NonNullable<Quote['totals']>;
 type QuoteTax = QuoteTotals['taxes'][number];
 
 function sumAmounts(amounts: readonly Decimal[]): Decimal {

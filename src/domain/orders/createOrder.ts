@@ -2,7 +2,13 @@ import type { Source } from '../records/calculationFields';
 import { create, type Action } from '../records/change';
 import type { Fields } from '../records/kinds';
 import type { Records } from '../records/records';
-import { buildCalculationLine, freezeLine, getCalculation, type LineInput } from './lines';
+import {
+  assertLineCount,
+  buildCalculationLine,
+  freezeLine,
+  getCalculation,
+  type LineInput,
+} from './lines';
 
 export type OrderDetails = Pick<Fields<'order'>, 'clientId' | 'deadline' | 'color' | 'notes'>;
 
@@ -22,20 +28,23 @@ export function createOrder(
   details: OrderDetails,
   lines: readonly LineInput[],
 ): Action {
-  return ({ records, now, newId }) => [
-    create('order', orderId, {
-      ...details,
-      notes: details.notes.trim(),
-      number: getNextOrderNumber(records),
-      status: 'new',
-      statusAt: now,
-      placedAt: now,
-    }),
-    create('statusChange', newId(), { orderId, from: null, to: 'new', at: now }),
-    ...lines.map(line =>
-      create('orderLine', newId(), { orderId, ...freezeLine(records, line, details.clientId) }),
-    ),
-  ];
+  return ({ records, now, newId }) => {
+    assertLineCount(lines.length);
+    return [
+      create('order', orderId, {
+        ...details,
+        notes: details.notes.trim(),
+        number: getNextOrderNumber(records),
+        status: 'new',
+        statusAt: now,
+        placedAt: now,
+      }),
+      create('statusChange', newId(), { orderId, from: null, to: 'new', at: now }),
+      ...lines.map(line =>
+        create('orderLine', newId(), { orderId, ...freezeLine(records, line, details.clientId) }),
+      ),
+    ];
+  };
 }
 
 /** Creates an order for the calculation's client, with a frozen copy of `source` as its line. */

@@ -1,13 +1,19 @@
 import type { Decimal } from '../numbers/exact';
 import { jobOf } from '../pricing/calculation';
-import { freezeMoney } from '../pricing/freeze';
-import type { Source } from '../records/calculationFields';
+import { freezeMoney, freezePrice } from '../pricing/freeze';
+import { buildPriceInput } from '../pricing/priceInput';
+import { priceJob } from '../pricing/priceJob';
+import type { QuotedPrice, Source } from '../records/calculationFields';
 import type { Fields, Meta, Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 
+const MAX_ORDER_LINES = 100;
+
+export type FrozenLine = Omit<Fields<'orderLine'>, 'orderId'>;
+
 /** An order line before it is saved. */
-export interface LineInput extends Omit<Fields<'orderLine'>, 'orderId' | 'cost' | 'price'> {
+export interface LineInput extends Omit<FrozenLine, 'cost' | 'price'> {
   /** Replaces the calculated list price of one piece. */
   listUnitPrice?: Decimal | null;
 }
@@ -45,12 +51,36 @@ export function buildCalculationLine(
   };
 }
 
+/** Prices `line` from `listUnitPrice`, with the discount, fees and tax that apply to it. */
+export function calculateManualPrice(
+  records: Records,
+  { job, source }: LineInput,
+  clientId: string | null,
+  listUnitPrice: Decimal,
+): QuotedPrice | null {
+  const calculation = source ? records.get(source.kind, source.id) : undefined;
+  const pricing = { mode: 'manual', value: listUnitPrice } as const;
+  const input = buildPriceInput(records, job, { ...calculation, clientId, pricing });
+  const { price } = priceJob(input);
+  return price ? freezePrice(price, input) : null;
+}
+
 /** Without "See money" the store strips `cost` and `price`, and the server fills them in. */
 export function freezeLine(
   records: Records,
   input: LineInput,
   clientId: string | null,
-): Omit<Fields<'orderLine'>, 'orderId'> {
-  const { name, job, source, modelId, soldFromStock } = input;
-  return { name, job, source, modelId, soldFromStock, ...freezeMoney(records, input, clientId) };
+): FrozenLine {
+  const { listUnitPrice, ...plainFields } = input;
+  const line = { ...plainFields, ...freezeMoney(records, input, clientId) };
+  if (listUnitPrice == null) {
+    return line;
+  }
+  return { ...line, price: calculateManualPrice(records, input, clientId, listUnitPrice) };
+}
+
+export function assertLineCount(lineCount: number): void {
+  if (lineCount > MAX_ORDER_LINES) {
+    throw new Refusal('orders:errors.tooManyLines', { max: MAX_ORDER_LINES });
+  }
 }

@@ -1,3 +1,5 @@
+import NewOrderScreen from '@/screens/orders/NewOrderScreen';
+import OrderScreen from '@/screens/orders/OrderScreen';
 import type { Routes } from '../route';
 
 export type OrdersParams = {
@@ -5,4 +7,12 @@ export type OrdersParams = {
   NewOrder: { clientId?: string } | undefined;
 };
 
-export const ordersRoutes: Partial<Routes<OrdersParams>> = {};
+export const ordersRoutes: Routes<OrdersParams> = {
+  NewOrder: {
+    screen: NewOrderScreen,
+    path: 'orders/new',
+    title: 'orders:new.title',
+    sections: ['orders'],
+  },
+  Order: { screen: OrderScreen, path: 'orders/:id', title: 'orders:title', sections: ['orders'] },
+};

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  GestureStateManager,
+  PointerType,
+  useCompetingGestures,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Row } from '@/domain/records/kinds';
+import { space } from '@/theme';
+import { OrderCard } from '../OrderCard';
+import type { BoardDrag } from './useBoardDrag';
+
+interface Props {
+  order: Row<'order'>;
+  drag: BoardDrag;
+  isDragged: boolean;
+  onMovePress(orderId: string): void;
+}
+
+const LONG_PRESS_MS = 250;
+const MOUSE_DRAG_DISTANCE = 6;
+
+/** A finger picks the card up with a long press, so that swipes scroll. A mouse drags at once. */
+export const DraggableOrderCard = memo(({ order, drag, isDragged, onMovePress }: Props) => {
+  const navigation = useNavigation();
+  const { pointer, grabOffset, startDrag, finishDrag } = drag;
+  const orderId = order.id;
+  const shouldIgnorePress = useSharedValue(false);
+
+  const dragCallbacks: PanGestureConfig = {
+    onBegin: ({ x, y }) => {
+      'worklet';
+      shouldIgnorePress.set(false);
+      grabOffset.set({ x, y });
+    },
+    onActivate: ({ absoluteX, absoluteY }) => {
+      'worklet';
+      shouldIgnorePress.set(true);
+      pointer.set({ x: absoluteX, y: absoluteY });
+      scheduleOnRN(startDrag, orderId);
+    },
+    onUpdate: ({ absoluteX, absoluteY }) => {
+      'worklet';
+      pointer.set({ x: absoluteX, y: absoluteY });
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      scheduleOnRN(finishDrag, canceled);
+    },
+  };
+  const longPressDrag = usePanGesture({ ...dragCallbacks, activateAfterLongPress: LONG_PRESS_MS });
+  const mouseDrag = usePanGesture({
+    ...dragCallbacks,
+    minDistance: MOUSE_DRAG_DISTANCE,
+    onTouchesDown: ({ pointerType, handlerTag }) => {
+      'worklet';
+      if (pointerType !== PointerType.MOUSE) {
+        GestureStateManager.fail(handlerTag);
+      }
+    },
+  });
+  const gesture = useCompetingGestures(longPressDrag, mouseDrag);
+
+  // A teammate's change can remove the card in mid-drag, after which no gesture callback fires.
+  const cancelActiveDrag = useEffectEvent(() => {
+    if (isDragged) {
+      finishDrag(true);
+    }
+  });
+  useEffect(() => () => cancelActiveDrag(), []);
+
+  function handlePress() {
+    // Releasing the mouse after a drag also clicks the card.
+    if (shouldIgnorePress.get()) {
+      shouldIgnorePress.set(false);
+      return;
+    }
+    navigation.navigate('Order', { id: orderId });
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View collapsable={false} style={[styles.item, isDragged && styles.dragged]}>
+        <OrderCard order={order} hideStatus onPress={handlePress} onMovePress={onMovePress} />
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: space.sm },
+  dragged: { opacity: 0.3 },
+});

@@ -1,0 +1,36 @@
+import { update, type Action, type Change } from '../records/change';
+import type { Row } from '../records/kinds';
+import { isActiveStatus, ORDER_STATUSES, type OrderStatus } from '../records/orderFields';
+import { deductOrderStock, listUndoableDeductions } from '../stock/orderDeduction';
+import { setOrderStatus } from './status';
+
+export function isDeductingStatus(status: OrderStatus): boolean {
+  return status === 'ready' || status === 'delivered';
+}
+
+/** Returns undefined for a delivered or cancelled order. */
+export function getNextStatus(status: OrderStatus): OrderStatus | undefined {
+  return isActiveStatus(status) ? ORDER_STATUSES[ORDER_STATUSES.indexOf(status) + 1] : undefined;
+}
+
+/** Sets the status and, for Ready or Delivered, deducts stock in the same change set. */
+export function moveOrder(orderId: string, status: OrderStatus): Action {
+  return context => {
+    const changes = setOrderStatus(orderId, status)(context);
+    if (changes.length > 0 && isDeductingStatus(status)) {
+      changes.push(...deductOrderStock(orderId)(context));
+    }
+    return changes;
+  };
+}
+
+/** Restores the status of `previousOrder` and voids only the deductions in `moveChanges`. */
+export function undoOrderMove(previousOrder: Row<'order'>, moveChanges: readonly Change[]): Action {
+  return context => {
+    const { id, status, statusAt } = previousOrder;
+    const voidedDeductions = listUndoableDeductions(context.records, id)
+      .filter(entry => moveChanges.some(change => change.id === entry.id))
+      .map(entry => update('entry', entry.id, { voided: true, deductWhenReady: true }));
+    return [...setOrderStatus(id, status, statusAt)(context), ...voidedDeductions];
+  };
+}
