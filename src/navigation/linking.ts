@@ -1,9 +1,11 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { isFileUrl } from '@/domain/slicer/fileUrl';
 import { ROUTES } from './routes';
 import type { StackParams } from './types';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['layerworth://'],
+  filter: url => !isFileUrl(url),
   config: {
     initialRouteName: 'Tabs',
     screens: {

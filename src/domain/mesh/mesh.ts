@@ -39,3 +39,10 @@ export function getCenter({ min, max }: Bounds): Vector3 {
 export function sumVolumeMm3(meshes: readonly Mesh[]): number {
   return meshes.reduce((total, mesh) => total + mesh.volumeMm3, 0);
 }
+
+const MIN_PLAUSIBLE_SIZE_MM = 5;
+
+/** True if `meshes` are so small that they were probably exported in inches or meters. */
+export function hasImplausibleSize(meshes: readonly Mesh[]): boolean {
+  return Math.max(...getSize(mergeBounds(meshes))) < MIN_PLAUSIBLE_SIZE_MM;
+}

@@ -30,3 +30,9 @@ export function mergePlates(plates: readonly Plate[]): PrintSummary {
     thumbnailUri: plates[0]?.thumbnailUri ?? null,
   };
 }
+
+/** Returns the plate at `plateIndex`, or the total of all plates if it is null. */
+export function selectPlate(plates: readonly Plate[], plateIndex: number | null): PrintSummary {
+  const plate = plateIndex === null ? undefined : plates[plateIndex];
+  return plate ?? mergePlates(plates);
+}

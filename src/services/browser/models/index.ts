@@ -1,5 +1,7 @@
+import { lazy } from 'react';
 import type { ModelServices } from '../../models';
+import { droppedFiles } from './droppedFiles';
 
 export function createBrowserModelServices(): ModelServices {
-  return {};
+  return { incomingFiles: droppedFiles, ModelCanvas: lazy(() => import('./ModelScene')) };
 }

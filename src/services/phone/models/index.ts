@@ -1,5 +1,7 @@
 import type { ModelServices } from '../../models';
+import { sharedFiles } from './sharedFiles';
+import { WebViewCanvas } from './WebViewCanvas';
 
 export function createPhoneModelServices(): ModelServices {
-  return {};
+  return { incomingFiles: sharedFiles, ModelCanvas: WebViewCanvas };
 }

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Card, Stack, Swatch, Text } from '@/components/common';
+import { NumberField } from '@/components/form';
+import { ItemSelect } from '@/components/stock/ItemSelect';
+import type { Decimal } from '@/domain/numbers/exact';
+import { RULES } from '@/domain/numbers/rules';
+import { TECH_MATERIALS } from '@/domain/pricing/defaults';
+import type { Tech } from '@/domain/records/calculationFields';
+import type { ImportLine } from '@/domain/slicer/importPreview';
+import { useQuantityHint } from './useQuantityHint';
+
+interface Props {
+  line: ImportLine;
+  tech: Tech;
+  /** Adds the slot to the labels, to tell several cards apart. */
+  showSlot: boolean;
+  onItemChange(itemId: string): void;
+  onQuantityChange(qty: Decimal | null): void;
+  onValidityChange(isInvalid: boolean): void;
+}
+
+export function MaterialCard({
+  line,
+  tech,
+  showSlot,
+  onItemChange,
+  onQuantityChange,
+  onValidityChange,
+}: Props) {
+  const { t } = useTranslation('slicer');
+  const hint = useQuantityHint(line);
+  const { category, unit } = TECH_MATERIALS[tech];
+  const { slot, type, profileName, color } = line.filament;
+  const title = type ?? profileName;
+  const formatLabel = (label: string) => (showSlot ? t('slotLabel', { label, slot }) : label);
+
+  return (
+    <Card>
+      {title !== null && (
+        <Stack row>
+          <Swatch color={color} size={28} />
+          <Stack gap="none" grow>
+            <Text variant="strong" numberOfLines={1}>
+              {title}
+            </Text>
+            {profileName !== null && profileName !== title && (
+              <Text variant="small" tone="quiet" numberOfLines={1}>
+                {profileName}
+              </Text>
+            )}
+          </Stack>
+          {line.itemId === null && <Badge tone="warning" label={t('unmatched')} />}
+        </Stack>
+      )}
+      <Stack row align="flex-start">
+        <ItemSelect
+          grow
+          label={formatLabel(t('material'))}
+          categories={[category]}
+          value={line.itemId}
+          onChange={onItemChange}
+          suggested={{ name: profileName ?? type, type, color }}
+        />
+        <View style={styles.quantity}>
+          <NumberField
+            label={formatLabel(t(`quantity.${unit}`))}
+            rule={RULES[unit]}
+            value={line.qty}
+            onChange={onQuantityChange}
+            onFaulty={onValidityChange}
+          />
+        </View>
+      </Stack>
+      {hint !== null && (
+        <Stack row align="flex-start">
+          <Text variant="small" tone="quiet" grow>
+            {hint}
+          </Text>
+          {line.isEstimate && <Badge tone="info" label={t('estimate')} />}
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ quantity: { width: '36%' } });

@@ -1,0 +1,92 @@
+import { Calculator, FolderOpen } from 'lucide-react-native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, FigureRow, IconButton, Stack, Text } from '@/components/common';
+import { Figure } from '@/components/slicer/Figure';
+import { InfillField } from '@/components/slicer/InfillField';
+import { MeshWarnings } from '@/components/slicer/MeshWarnings';
+import { PlateChooser } from '@/components/slicer/PlateChooser';
+import { updateLoadedFile, type LoadedFile } from '@/contexts/modelFile';
+import { getSize, mergeBounds, sumVolumeMm3 } from '@/domain/mesh/mesh';
+import { sumIfKnown } from '@/domain/numbers/exact';
+import { calculateQuantity, type QuantityOptions } from '@/domain/slicer/quantity';
+import { listMeshes, type PrintSummary } from '@/domain/slicer/slicerFile';
+import { CM3_PER_MM3, DEFAULT_DIAMETER_MM } from '@/domain/slicer/units';
+import { useFormat } from '@/hooks/useFormat';
+import { usePickModelFile } from '@/hooks/usePickModelFile';
+
+/** The type whose density `calculateQuantity` uses for a mesh that names no material. */
+const DEFAULT_MATERIAL_TYPE = 'PLA';
+
+interface Props {
+  file: LoadedFile;
+  /** The selected plate, or the total of all plates. */
+  summary: PrintSummary;
+  onSend(): void;
+}
+
+export function ModelDetails({ file, summary, onSend }: Props) {
+  const { t } = useTranslation(['viewer', 'slicer', 'common']);
+  const format = useFormat();
+  const pickModelFile = usePickModelFile();
+  const [isInfillInvalid, setIsInfillInvalid] = useState(false);
+
+  const meshes = listMeshes(summary);
+  const [x, y, z] = getSize(mergeBounds(meshes)).map(length => format.number(length, 1));
+  const volume = format.number(sumVolumeMm3(meshes) * CM3_PER_MM3);
+  const options: QuantityOptions = {
+    tech: 'fdm',
+    infillPct: file.infillPct === null || isInfillInvalid ? null : Number(file.infillPct),
+    assumedDiameterMm: DEFAULT_DIAMETER_MM,
+  };
+  const grams = sumIfKnown(
+    summary.filaments.map(filament => calculateQuantity(filament, options).qty),
+  );
+  const types = new Set(summary.filaments.map(filament => filament.type ?? DEFAULT_MATERIAL_TYPE));
+
+  return (
+    <>
+      <Stack row>
+        <Text variant="heading" numberOfLines={2} grow>
+          {file.name}
+        </Text>
+        <IconButton
+          variant="raised"
+          icon={FolderOpen}
+          label={t('slicer:chooseAnother')}
+          onPress={pickModelFile}
+        />
+      </Stack>
+      <PlateChooser
+        plates={file.content.plates}
+        plateIndex={file.plateIndex}
+        onChange={plateIndex => updateLoadedFile({ plateIndex })}
+      />
+      <Stack gap="sm">
+        <FigureRow label={t('size')} value={t('sizeValue', { x, y, z })} testID="model-size" />
+        <FigureRow label={t('volume')} value={t('volumeValue', { volume })} testID="model-volume" />
+      </Stack>
+      <MeshWarnings meshes={meshes} />
+      <Stack row gap="xl" align="flex-start">
+        <InfillField value={file.infillPct} onValidityChange={setIsInfillInvalid} />
+        <Stack gap="none" grow>
+          <Figure
+            label={t('slicer:estimatedQuantity.g')}
+            value={grams === null ? t('common:unknown') : format.quantity(grams, 'g')}
+            testID="model-weight"
+          />
+          <Text variant="small" tone="quiet">
+            {t('weightBasis', { types: Array.from(types).join(', ') })}
+          </Text>
+        </Stack>
+      </Stack>
+      <Button
+        variant="primary"
+        icon={Calculator}
+        label={t('send')}
+        disabled={grams === null}
+        onPress={onSend}
+      />
+    </>
+  );
+}
