@@ -13,6 +13,7 @@ import {
   type WorkshopReader,
 } from '@/domain/sync/database';
 import { SyncStop, type Pulse } from '@/domain/sync/protocol';
+import { enqueueChangeLog } from '../notifications/queue';
 import { getDeviceLogRef, getPulseRef, getWorkshopsCollection } from './paths';
 import { encodeRecord } from './recordDocument';
 import { createWorkshopReader, type DocumentSource } from './workshopReader';
@@ -115,6 +116,7 @@ export class FirestoreWorkshop implements WorkshopDatabase {
     if (info) {
       batch.update(this.ref, info);
     }
+    enqueueChangeLog(batch, this.ref, pulse.rev, rows);
     addWrites?.(batch);
     return tryCommit(batch);
   }

@@ -36,14 +36,19 @@ async function readMembership(
   }
 }
 
+/** Lists the workshops that hold a member row for `userId`, whatever its status. */
+export async function listWorkshopIds(firestore: Firestore, userId: string): Promise<string[]> {
+  const { docs } = await firestore.collectionGroup('member').where('id', '==', userId).get();
+  return docs.flatMap(snapshot => snapshot.ref.parent.parent?.id ?? []);
+}
+
 /** Lists the workshops in which `userId` is an active member. */
 export async function listMemberships(
   firestore: Firestore,
   userId: string,
   now: number,
 ): Promise<Membership[]> {
-  const { docs } = await firestore.collectionGroup('member').where('id', '==', userId).get();
-  const workshopIds = docs.flatMap(snapshot => snapshot.ref.parent.parent?.id ?? []);
+  const workshopIds = await listWorkshopIds(firestore, userId);
   const memberships = await Promise.all(
     workshopIds.map(id => readMembership(new FirestoreWorkshop(firestore, id), userId, now)),
   );

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@/domain/refusal';
+import {
+  ACCEPT_INVITATION,
+  CHANGE_MEMBER_ROLE,
+  DECLINE_INVITATION,
+  DELETE_ROLE,
+  INVITE_MEMBER,
+  LEAVE_WORKSHOP,
+  LIST_INVITATIONS,
+  REMOVE_MEMBER,
+  SAVE_ROLE,
+} from '@/domain/server/teamCallables';
+import { acceptInvitation, declineInvitation, inviteMember } from '@/domain/team/invitations';
+import { changeMemberRole, leaveWorkshop, removeMember } from '@/domain/team/members';
+import type { TeamContext } from '@/domain/team/permissions';
+import { deleteRole, saveRole } from '@/domain/team/roles';
+import type { Callable } from '@/domain/server/callable';
+import { createCallable, type Caller } from '../callable';
+import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
+import type { Server } from '../services';
+import { getDisplayName, readVerifiedUser } from '../signIn/users';
+import { listInvitations, sendInvitationMail } from './invitations';
+
+export function createTeamFunctions(server: Server) {
+  const { firestore, auth } = server;
+
+  function createTeamCallable<Request extends { workshopId: string }, Response>(
+    callable: Callable<Request, Response>,
+    handleRequest: (request: Request, context: TeamContext, caller: Caller) => Promise<Response>,
+  ) {
+    return createCallable(callable, (request, { caller, now }) => {
+      const database = new FirestoreWorkshop(firestore, request.workshopId);
+      return handleRequest(request, { database, userId: caller.userId, now }, caller);
+    });
+  }
+
+  async function readInvitee(caller: Caller) {
+    const user = await readVerifiedUser(auth, caller);
+    if (!user.email) {
+      throw new Refusal('team:errors.invalidInvitation');
+    }
+    return { verifiedEmail: user.email.toLowerCase(), name: getDisplayName(user) };
+  }
+
+  return {
+    ...createTeamCallable(INVITE_MEMBER, async (request, context) => {
+      const invitation = { ...request, invitationId: randomUUID() };
+      await inviteMember(context, invitation);
+      return {
+        isMailSent: await sendInvitationMail(server, invitation, context.userId, context.now),
+      };
+    }),
+    ...createCallable(LIST_INVITATIONS, async (_request, { caller, now }) => {
+      if (!caller.email || !caller.isEmailVerified) {
+        return { invitations: [] };
+      }
+      return { invitations: await listInvitations(firestore, caller.email.toLowerCase(), now) };
+    }),
+    ...createTeamCallable(ACCEPT_INVITATION, async ({ invitationId }, context, caller) =>
+      acceptInvitation(context, { invitationId, ...(await readInvitee(caller)) }),
+    ),
+    ...createTeamCallable(DECLINE_INVITATION, async ({ invitationId }, context, caller) => {
+      const { verifiedEmail } = await readInvitee(caller);
+      await declineInvitation(context, invitationId, verifiedEmail);
+    }),
+    ...createTeamCallable(CHANGE_MEMBER_ROLE, ({ memberId, roleId }, context) =>
+      changeMemberRole(context, memberId, roleId),
+    ),
+    ...createTeamCallable(REMOVE_MEMBER, ({ memberId }, context) =>
+      removeMember(context, memberId),
+    ),
+    ...createTeamCallable(LEAVE_WORKSHOP, (_request, context) => leaveWorkshop(context)),
+    ...createTeamCallable(SAVE_ROLE, ({ roleId, role }, context) =>
+      saveRole(context, roleId, role),
+    ),
+    ...createTeamCallable(DELETE_ROLE, ({ roleId }, context) => deleteRole(context, roleId)),
+  };
+}
