@@ -1,4 +1,4 @@
-import type { Kind } from '@/domain/records/kinds';
+import { META_KEYS, type Kind } from '@/domain/records/kinds';
 import { fieldOverrides } from '../../../firestore.indexes.json';
 
 function findOverride(kind: Kind, fieldPath: string) {
@@ -12,6 +12,9 @@ function findOverride(kind: Kind, fieldPath: string) {
  * emulator checks no indexes, so the query would otherwise fail only in production.
  */
 export function getIndexedFieldPath(kind: Kind, field: string): string {
+  if (META_KEYS.includes(field)) {
+    return field;
+  }
   const fieldPath = `fields.${field}`;
   const override = findOverride(kind, fieldPath) ?? findOverride(kind, 'fields');
   if (override?.indexes.length === 0) {
