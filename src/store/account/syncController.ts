@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Replica } from '../replica';
+import { waitingEntries } from '../sync/send';
 import { SyncLoop, type SyncStatus } from '../sync/syncLoop';
 import type { AccountServer } from './accountServer';
 
@@ -35,6 +36,13 @@ export class SyncController {
   /** Reconnects and syncs immediately. Resolves when that attempt has ended. */
   async wake(): Promise<void> {
     await this.loop?.wake();
+  }
+
+  /** Sends pending autosaves without their usual delay. */
+  flush(): void {
+    if (this.target && waitingEntries(this.target.replica).length > 0) {
+      this.loop?.syncNow();
+    }
   }
 
   markOffline(): void {

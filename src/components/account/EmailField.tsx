@@ -1,0 +1,26 @@
+import type { ComponentProps } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormText } from '../form';
+
+type Props<Values extends FieldValues> = Omit<ComponentProps<typeof FormText<Values>>, 'label'>;
+
+const emailSchema = z.email({ pattern: z.regexes.html5Email });
+
+export function EmailField<Values extends FieldValues>(props: Props<Values>) {
+  const { t } = useTranslation('account');
+  return (
+    <FormText
+      {...props}
+      label={t('signIn.email')}
+      required
+      check={email => (emailSchema.safeParse(email).success ? undefined : t('errors.invalidEmail'))}
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}
