@@ -7,13 +7,14 @@ import {
   PointerType,
   useCompetingGestures,
   usePanGesture,
-  type PanGestureConfig,
+  type PanGestureActiveEvent,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Row } from '@/domain/records/kinds';
 import { space } from '@/theme';
 import { OrderCard } from '../OrderCard';
+import type { Point } from './geometry';
 import type { BoardDrag } from './useBoardDrag';
 
 interface Props {
@@ -33,30 +34,39 @@ export const DraggableOrderCard = memo(({ order, drag, isDragged, onMovePress }:
   const orderId = order.id;
   const shouldIgnorePress = useSharedValue(false);
 
-  const dragCallbacks: PanGestureConfig = {
-    onBegin: ({ x, y }) => {
-      'worklet';
-      shouldIgnorePress.set(false);
-      grabOffset.set({ x, y });
-    },
-    onActivate: ({ absoluteX, absoluteY }) => {
-      'worklet';
-      shouldIgnorePress.set(true);
-      pointer.set({ x: absoluteX, y: absoluteY });
-      scheduleOnRN(startDrag, orderId);
-    },
-    onUpdate: ({ absoluteX, absoluteY }) => {
-      'worklet';
-      pointer.set({ x: absoluteX, y: absoluteY });
-    },
-    onDeactivate: ({ canceled }) => {
-      'worklet';
-      scheduleOnRN(finishDrag, canceled);
-    },
+  const handleBegin = ({ x, y }: Point) => {
+    'worklet';
+    shouldIgnorePress.set(false);
+    grabOffset.set({ x, y });
   };
-  const longPressDrag = usePanGesture({ ...dragCallbacks, activateAfterLongPress: LONG_PRESS_MS });
+  const handleActivate = ({ absoluteX, absoluteY }: PanGestureActiveEvent) => {
+    'worklet';
+    shouldIgnorePress.set(true);
+    pointer.set({ x: absoluteX, y: absoluteY });
+    scheduleOnRN(startDrag, orderId);
+  };
+  const handleUpdate = ({ absoluteX, absoluteY }: PanGestureActiveEvent) => {
+    'worklet';
+    pointer.set({ x: absoluteX, y: absoluteY });
+  };
+  const handleDeactivate = ({ canceled }: { canceled: boolean }) => {
+    'worklet';
+    scheduleOnRN(finishDrag, canceled);
+  };
+
+  // The worklets Babel plugin rejects object spread in a gesture's configuration.
+  const longPressDrag = usePanGesture({
+    onBegin: handleBegin,
+    onActivate: handleActivate,
+    onUpdate: handleUpdate,
+    onDeactivate: handleDeactivate,
+    activateAfterLongPress: LONG_PRESS_MS,
+  });
   const mouseDrag = usePanGesture({
-    ...dragCallbacks,
+    onBegin: handleBegin,
+    onActivate: handleActivate,
+    onUpdate: handleUpdate,
+    onDeactivate: handleDeactivate,
     minDistance: MOUSE_DRAG_DISTANCE,
     onTouchesDown: ({ pointerType, handlerTag }) => {
       'worklet';
