@@ -88,7 +88,7 @@ async function applySet(
   return renumbered;
 }
 
-/** Takes a device's change sets in order, judges each alone, and commits once. */
+/** Applies `request.sets` in order, accepts or refuses each separately, and commits once. */
 export function answerPush(
   database: WorkshopDatabase,
   userId: string,
@@ -96,40 +96,49 @@ export function answerPush(
   now: number,
 ): Promise<PushReply> {
   const deviceKey = `${userId}~${request.deviceId}`;
-  const offered = request.sets.map((raw, index) => ({ seq: raw.seq, index, set: wellFormed(raw) }));
-  const sequence = offered.map(({ seq }) => seq).filter(seq => seq !== UNSEQUENCED);
+  const receivedSets = request.sets.map((raw, index) => ({
+    seq: raw.seq,
+    index,
+    set: wellFormed(raw),
+  }));
+  const sequenceNumbers = receivedSets.map(({ seq }) => seq).filter(seq => seq !== UNSEQUENCED);
 
   return database.write(async reader => {
-    const [member, device = { lastSeq: 0, outcomes: [] }] = await Promise.all([
+    const [member, deviceLog = { lastSeq: 0, outcomes: [] }] = await Promise.all([
       admitToSync(reader, userId, request.protocol, now),
       reader.device(deviceKey),
     ]);
-    const outcomes = device.outcomes.filter(({ seq }) => sequence.includes(seq));
-    const unseen = offered.filter(({ seq }) => seq === UNSEQUENCED || seq > device.lastSeq);
-    if (unseen.length === 0) {
+    const outcomes = deviceLog.outcomes.filter(({ seq }) => sequenceNumbers.includes(seq));
+    const newSets = receivedSets.filter(
+      ({ seq }) => seq === UNSEQUENCED || seq > deviceLog.lastSeq,
+    );
+    if (newSets.length === 0) {
       return { result: { rev: member.pulse.rev, outcomes } };
     }
 
-    const changes = unseen.flatMap(({ set }) => set?.changes ?? []);
+    const changes = newSets.flatMap(({ set }) => set?.changes ?? []);
     const copy = new WorkingCopy(reader);
     const [grantNumber] = await Promise.all([orderNumbering(reader, changes), copy.load(changes)]);
-    const judging = { member, copy, grantNumber, clamp: stampClamp(now, request.deviceId) };
-    for (const { seq, index, set } of unseen) {
+    const context = { member, copy, grantNumber, clamp: stampClamp(now, request.deviceId) };
+    for (const { seq, index, set } of newSets) {
       const rollBack = copy.savePoint();
-      const verdict = set ? await applySet(judging, set) : 'invalid';
-      if (typeof verdict === 'string') {
+      const result = set ? await applySet(context, set) : 'invalid';
+      if (typeof result === 'string') {
         rollBack();
-        outcomes.push({ seq, index, refused: verdict });
+        outcomes.push({ seq, index, refused: result });
       } else {
-        outcomes.push(...verdict);
+        outcomes.push(...result);
       }
     }
 
     const commit = commitOf(member.pulse, copy.writes());
-    const log = { lastSeq: Math.max(device.lastSeq, ...sequence), outcomes };
-    return {
-      result: { rev: commit.pulse.rev, outcomes },
-      commit: { ...commit, device: { key: deviceKey, log } },
-    };
+    // An upload request acknowledges nothing, so it must not replace the logged outcomes.
+    if (sequenceNumbers.length > 0) {
+      commit.device = {
+        key: deviceKey,
+        log: { lastSeq: Math.max(deviceLog.lastSeq, ...sequenceNumbers), outcomes },
+      };
+    }
+    return { result: { rev: commit.pulse.rev, outcomes }, commit };
   });
 }
