@@ -1,6 +1,7 @@
 import { firstSettings } from '@/domain/records/firstSettings';
 import { SOLE_ID } from '@/domain/records/kinds';
 import { DAY, nth, WorkshopBuilder } from './builder';
+import { addCatalog } from './catalog';
 import { CLIENTS, ITEMS, PRINTERS } from './names';
 import { addOrders } from './orders';
 
@@ -94,5 +95,6 @@ export function generateWorkshop(size: WorkshopSize, seed: number, now: number) 
     addItem(builder, index, Math.ceil((entries - orders * 0.9) / items)),
   );
   addOrders(builder, orders);
+  addCatalog(builder);
   return builder.rows;
 }

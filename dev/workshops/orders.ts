@@ -4,6 +4,7 @@ import { materialNeeds } from '@/domain/pricing/jobSize';
 import type { Job } from '@/domain/records/calculationFields';
 import type { Row } from '@/domain/records/kinds';
 import { ORDER_STATUSES } from '@/domain/records/orderFields';
+import { getDeductionId } from '@/domain/stock/orderDeduction';
 import { DAY, type WorkshopBuilder } from './builder';
 import { PRODUCTS } from './names';
 
@@ -82,7 +83,12 @@ export function addOrders(builder: WorkshopBuilder, count: number): void {
     if (at !== null) {
       materialNeeds(line.job).forEach((need, itemId) => {
         const use = { itemId, qty: need.toDecimal(), at, orderId: line.orderId, lineId: line.id };
-        builder.add('entry', { ...use, type: 'use', voided: false }, at, `${line.id}~${itemId}~0`);
+        builder.add(
+          'entry',
+          { ...use, type: 'use', plannedQty: use.qty, voided: false },
+          at,
+          getDeductionId(line.id, itemId, 0),
+        );
       });
     }
   }

@@ -6,7 +6,7 @@ import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { sumOtherProductionCosts } from '../stock/getStock';
 import { buildItemFields } from '../stock/items';
-import { calculateJobDemand } from '../stock/jobDemand';
+import { calculateJobDemand, isSaleExtra } from '../stock/jobDemand';
 import { createDeduction, listPendingLineDeductions } from '../stock/orderDeduction';
 import { getProductionReceiptId, isLineInStock } from '../stock/productionRuns';
 import { buildModelJob, getModelSource, requireModel, type Model } from './jobs';
@@ -17,10 +17,7 @@ type Production = Fields<'production'>;
 export function planProduction(records: Records, modelId: string, quantity: number): Production {
   const model = requireModel(records, modelId);
   const orderJob = buildModelJob(records, modelId, quantity);
-  // Delivery and per-order packaging are costs of the sale, not of production.
-  const extras = orderJob.extras.filter(
-    ({ kind, per }) => kind !== 'delivery' && !(kind === 'packaging' && per === 'order'),
-  );
+  const extras = orderJob.extras.filter(extra => !isSaleExtra(extra));
   const calculation = { job: { ...orderJob, extras }, source: getModelSource(model) };
   const { cost } = freezeMoney(records, calculation, null);
   return { ...calculation, cost, itemId: model.itemId, lineId: null };

@@ -1,6 +1,6 @@
 import { exact, QTY_PLACES, ZERO, type Exact } from '../numbers/exact';
 import { countOf, materialNeeds } from '../pricing/jobSize';
-import type { Job } from '../records/calculationFields';
+import type { ExtraKind, Job, Per } from '../records/calculationFields';
 
 export interface Demand {
   itemId: string;
@@ -19,4 +19,9 @@ export function calculateJobDemand(job: Job): Demand[] {
   return [...totals]
     .map(([itemId, qty]) => ({ itemId, qty }))
     .filter(({ qty }) => qty.isPositive());
+}
+
+/** Delivery and per-order packaging are costs of the sale, not of production. */
+export function isSaleExtra({ kind, per }: { kind: ExtraKind; per: Per }): boolean {
+  return kind === 'delivery' || (kind === 'packaging' && per === 'order');
 }
