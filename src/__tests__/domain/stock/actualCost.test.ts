@@ -1,0 +1,68 @@
+import { remove } from '@/domain/records/change';
+import { calculateWasteOutsideOrders } from '@/domain/stock/actualCost';
+import { deductOrderStock, undoOrderDeduction } from '@/domain/stock/orderDeduction';
+import { entry, settings, T0 } from '../../../../test/support/records';
+import {
+  addOrderLine,
+  buildPlaJob,
+  getActualCost,
+  NOW,
+  openStockReplica,
+  PLA_SPOOL,
+} from '../../../../test/support/stock';
+
+const deductStock = deductOrderStock('order');
+const addEntry =
+  (type, qty, fields = {}) =>
+  () => [entry('entry', 'pla', type, qty, fields)];
+const addWaste = addEntry('waste', '90', { orderId: 'order', lineId: 'line' });
+const removeLine = lineId => () => [remove('orderLine', lineId)];
+
+/** The line is quoted at 14: material 3, failure allowance 1 and labor 10. */
+async function runActions(actions) {
+  const replica = await openStockReplica([
+    ...PLA_SPOOL,
+    settings({ failurePct: '25', 'laborRate:operator': '20' }),
+  ]);
+  const labor = [{ kind: 'operator', minutes: '30', per: 'order' }];
+  for (const action of [addOrderLine('line', buildPlaJob('150', { labor })), ...actions]) {
+    await replica.commit(action);
+  }
+  return replica;
+}
+
+describe('the actual cost', () => {
+  test.each([
+    ['is the quoted cost until stock is used', [], '14'],
+    ['drops the failure allowance once deducted', [deductStock], '13'],
+    ['includes waste', [deductStock, addWaste], '14.8'],
+    ['keeps the quoted material while only waste is logged', [addWaste], '14.8'],
+    ['returns to the quoted cost on undo', [deductStock, undoOrderDeduction('order')], '14'],
+    [
+      'includes a use with no line',
+      [deductStock, addEntry('use', '50', { orderId: 'order' })],
+      '14',
+    ],
+    [
+      'includes the use of a removed line',
+      [addOrderLine('second', buildPlaJob('250')), deductStock, removeLine('second')],
+      '18',
+    ],
+  ])('%s', async (_, actions, expectedCost) => {
+    expect(getActualCost(await runActions(actions))).toBe(expectedCost);
+  });
+});
+
+describe('waste outside orders', () => {
+  test.each([
+    ['includes waste with no order', [addEntry('waste', '100')], '2'],
+    ['includes the loss of a count', [addEntry('count', '950')], '1'],
+    ['includes the waste of an order with no lines left', [addWaste, removeLine('line')], '1.8'],
+    ['excludes waste that a line carries', [addWaste], '0'],
+    ['excludes uses', [addEntry('use', '100')], '0'],
+    ['excludes the end of the period', [addEntry('waste', '100', { at: NOW })], '0'],
+  ])('%s', async (_, actions, expectedCost) => {
+    const { records } = await runActions(actions);
+    expect(calculateWasteOutsideOrders(records, T0, NOW).toDecimal()).toBe(expectedCost);
+  });
+});
