@@ -1,4 +1,4 @@
-import type { Tech } from '../records/calculationFields';
+import type { ExtraKind, LaborKind, Per, Tech } from '../records/calculationFields';
 import { keyedEntries } from '../records/keyedEntries';
 import type { Row } from '../records/kinds';
 import { latestStamp } from '../records/merge';
@@ -6,11 +6,36 @@ import type { Records } from '../records/records';
 import { blankCalculation, type Calculation } from './calculation';
 
 export type CalculationKind = 'draft' | 'template';
+export type MaterialLine = NonNullable<Calculation[`material:${string}`]>;
 
 export const TECH_MATERIALS = {
   fdm: { category: 'filament', unit: 'g' },
   sla: { category: 'resin', unit: 'ml' },
 } as const;
+
+export const DEFAULT_PER: Record<LaborKind | ExtraKind, Per> = {
+  operator: 'plate',
+  modeling: 'order',
+  painting: 'piece',
+  consumables: 'piece',
+  packaging: 'order',
+  delivery: 'order',
+};
+
+// Sorts before every generated id.
+const FIRST_LINE_KEY = '0';
+
+const BLANK_MATERIAL_LINE: MaterialLine = { itemId: null, qty: null };
+
+export function getMaterialLine(calculation: Calculation, lineKey: string): MaterialLine {
+  return calculation[`material:${lineKey}`] ?? BLANK_MATERIAL_LINE;
+}
+
+/** Returns the material lines by key, or one blank line if `calculation` has none. */
+export function listMaterialLines(calculation: Calculation): [string, MaterialLine][] {
+  const lines = keyedEntries(calculation, 'material');
+  return lines.length > 0 ? lines : [[FIRST_LINE_KEY, BLANK_MATERIAL_LINE]];
+}
 
 /** Returns the records of `kind`, most recently edited first. */
 export function listCalculations(records: Records, kind: CalculationKind): Row<CalculationKind>[] {
@@ -66,8 +91,7 @@ export function buildNewCalculation(
   const { printerId, itemId } = findDefaultSelection(records, tech);
   const calculation: Calculation = { ...blankCalculation(tech), printerId, ...fields };
   if (keyedEntries(calculation, 'material').length === 0) {
-    // The key "0" sorts before every generated id.
-    calculation['material:0'] = { itemId, qty: null };
+    calculation[`material:${FIRST_LINE_KEY}`] = { itemId, qty: null };
   }
   return calculation;
 }

@@ -24,6 +24,10 @@ export function fixedFees({ fees, quantity, places }: SaleTerms): Exact {
   return exact(fees.feePerPiece).times(quantity).plus(fees.feePerOrder).round(places);
 }
 
+export function calculatePercentFee(total: Exact, feePct: Numeric, decimalPlaces: number): Exact {
+  return total.times(percent(feePct)).round(decimalPlaces);
+}
+
 /** The share of the subtotal that is left after percent fees and tax. */
 export function keptShare({ fees, tax }: SaleTerms): Exact {
   const fee = percent(exact(fees.marketplacePct).plus(fees.acquiringPct));
@@ -67,8 +71,8 @@ export function priceAt(listUnitPrice: Exact, cost: Exact | null, terms: SaleTer
   const tax = subtotal.times(taxShare).round(places);
   const total = terms.tax.kind === 'added' ? subtotal.plus(tax) : subtotal;
   const fees = sum([
-    total.times(percent(terms.fees.marketplacePct)).round(places),
-    total.times(percent(terms.fees.acquiringPct)).round(places),
+    calculatePercentFee(total, terms.fees.marketplacePct, places),
+    calculatePercentFee(total, terms.fees.acquiringPct, places),
     fixedFees(terms),
   ]);
   const profit = cost && total.minus(tax).minus(fees).minus(cost);

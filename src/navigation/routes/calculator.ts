@@ -1,3 +1,5 @@
+import CalculationsScreen from '@/screens/calculator/CalculationsScreen';
+import PricingSettingsScreen from '@/screens/calculator/PricingSettingsScreen';
 import type { Routes } from '../route';
 
 export type CalculatorParams = {
@@ -5,4 +7,18 @@ export type CalculatorParams = {
   PricingSettings: undefined;
 };
 
-export const calculatorRoutes: Partial<Routes<CalculatorParams>> = {};
+export const calculatorRoutes: Routes<CalculatorParams> = {
+  Calculations: {
+    screen: CalculationsScreen,
+    path: 'calculations',
+    title: 'calculator:list.title',
+    sections: ['calculator'],
+  },
+  PricingSettings: {
+    screen: PricingSettingsScreen,
+    path: 'settings/pricing',
+    title: 'calculator:settings.title',
+    sections: ['settings'],
+    money: true,
+  },
+};

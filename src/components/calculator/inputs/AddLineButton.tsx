@@ -1,0 +1,19 @@
+import { Plus } from 'lucide-react-native';
+import { Button } from '@/components/common';
+import type { CalculationPatch } from '@/domain/pricing/edits';
+import { useCalculator } from '../calculatorContext';
+
+interface Props {
+  label: string;
+  buildPatch(lineKey: string): CalculationPatch;
+}
+
+export function AddLineButton({ label, buildPatch }: Props) {
+  const { editor } = useCalculator();
+
+  function addLine() {
+    editor.applyPatch(buildPatch(editor.replica.newId()));
+  }
+
+  return <Button variant="plain" icon={Plus} label={label} onPress={addLine} />;
+}

@@ -1,0 +1,28 @@
+import { User } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { ClientField } from '@/components/clients/ClientField';
+import { buildClientPatch } from '@/domain/pricing/edits';
+import { useRecord } from '@/hooks/useRecords';
+import { useCalculator } from '../calculatorContext';
+import { joinSummary } from '../joinSummary';
+import { CalculatorFold } from './CalculatorFold';
+import { JobNameField } from './JobNameField';
+
+export function ClientFold() {
+  const { t } = useTranslation('calculator');
+  const { editor, calculation } = useCalculator();
+  const client = useRecord('client', calculation.clientId);
+  return (
+    <CalculatorFold
+      icon={User}
+      title={t('client.title')}
+      summary={joinSummary([client?.name, calculation.name.trim()], t('none'))}
+    >
+      <ClientField
+        value={calculation.clientId}
+        onChange={clientId => editor.applyPatch(buildClientPatch(editor.replica.records, clientId))}
+      />
+      <JobNameField />
+    </CalculatorFold>
+  );
+}

@@ -1,0 +1,48 @@
+import { Layers } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '@/components/common';
+import { Toggle } from '@/components/form';
+import { RULES } from '@/domain/numbers/rules';
+import { platesOf } from '@/domain/pricing/jobSize';
+import { useFormat } from '@/hooks/useFormat';
+import { useCalculator } from '../calculatorContext';
+import { joinSummary } from '../joinSummary';
+import { CalculatorFold } from './CalculatorFold';
+import { DraftNumberField } from './DraftNumberField';
+
+const COUNT_FIELDS = ['quantity', 'piecesPerPlate'] as const;
+
+export function QuantityFold() {
+  const { t } = useTranslation('calculator');
+  const format = useFormat();
+  const { editor, calculation } = useCalculator();
+  const summary = joinSummary([
+    format.quantity(calculation.quantity, 'pcs'),
+    t(calculation.fullPlates ? 'quantity.fullPlateCount' : 'quantity.plateCount', {
+      count: platesOf(calculation),
+    }),
+  ]);
+  return (
+    <CalculatorFold icon={Layers} title={t('quantity.title')} summary={summary}>
+      <Stack row>
+        {COUNT_FIELDS.map(name => (
+          <DraftNumberField
+            key={name}
+            grow
+            rule={RULES.count}
+            label={t(`quantity.${name}`)}
+            placeholder="1"
+            value={String(calculation[name])}
+            onChange={count => editor.setField(name, Number(count ?? 1))}
+          />
+        ))}
+      </Stack>
+      <Toggle
+        label={t('quantity.fullPlates')}
+        hint={t('quantity.fullPlatesHint')}
+        value={calculation.fullPlates}
+        onChange={fullPlates => editor.applyPatch({ fullPlates })}
+      />
+    </CalculatorFold>
+  );
+}

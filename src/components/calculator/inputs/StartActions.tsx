@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { Bookmark, FileUp } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button, Stack } from '@/components/common';
+import { useSlicerImport } from '@/hooks/useSlicerImport';
+import { useCalculator } from '../calculatorContext';
+
+export function StartActions() {
+  const { t } = useTranslation('calculator');
+  const { editor } = useCalculator();
+  const navigation = useNavigation();
+  const importSlicerFile = useSlicerImport();
+
+  function handleImport() {
+    // A focused field would keep its typed text over the imported value.
+    Keyboard.dismiss();
+    return importSlicerFile(editor.isStored() ? editor.draftId : undefined);
+  }
+
+  return (
+    <Stack row wrap gap="sm">
+      <Button grow icon={FileUp} label={t('importFile')} onPress={handleImport} />
+      <Button
+        grow
+        icon={Bookmark}
+        label={t('list.template.tab')}
+        onPress={() => navigation.navigate('Calculations', { show: 'templates' })}
+      />
+    </Stack>
+  );
+}

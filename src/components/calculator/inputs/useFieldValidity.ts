@@ -1,0 +1,13 @@
+import { useContext, useId, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { FoldIdContext, useCalculator } from '../calculatorContext';
+
+/** Returns the props that report a parsed field's invalid text to the calculator. */
+export function useFieldValidity(label: string) {
+  const { reportValidity } = useCalculator();
+  const foldId = useContext(FoldIdContext);
+  const id = useId();
+  const ref = useRef<TextInput>(null);
+  const field = { id, label, foldId, focusInput: () => ref.current?.focus() };
+  return { ref, onFaulty: (isInvalid: boolean) => reportValidity(field, isInvalid) };
+}

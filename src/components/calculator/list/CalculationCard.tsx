@@ -1,0 +1,71 @@
+import { Bookmark, EllipsisVertical, FilePen } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, IconButton, ListRow, Stack, Text } from '@/components/common';
+import type { CalculationKind } from '@/domain/pricing/defaults';
+import { buildQuote, listIncompleteLines } from '@/domain/pricing/quote';
+import type { CalculationEntry } from '@/domain/pricing/search';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { useAccess } from '@/hooks/useReplica';
+import { space } from '@/theme';
+import { joinSummary } from '../joinSummary';
+
+interface Props {
+  kind: CalculationKind;
+  entry: CalculationEntry;
+  title: string;
+  onOpen(): void;
+  onOpenMenu(): void;
+}
+
+export function CalculationCard({ kind, entry, title, onOpen, onOpenMenu }: Props) {
+  const { t } = useTranslation('calculator');
+  const format = useFormat();
+  const { seeMoney } = useAccess();
+  const { row, relatedNames, editedAt } = entry;
+  const quote = useRecords(records => buildQuote(records, row, seeMoney), [row, seeMoney]);
+  const sizeAndDate = joinSummary([format.quantity(row.quantity, 'pcs'), format.date(editedAt)]);
+
+  function renderPrice() {
+    if (!quote.price) {
+      return null;
+    }
+    return (
+      <Stack gap="none" align="flex-end" style={styles.price}>
+        <Text variant="strong">{format.money(quote.price.total)}</Text>
+        {listIncompleteLines(quote.gaps).length > 0 && (
+          <Text variant="small" tone="warning">
+            {t('unfinished')}
+          </Text>
+        )}
+      </Stack>
+    );
+  }
+
+  return (
+    <Card flush>
+      <Stack row gap="none">
+        <Stack grow style={styles.row}>
+          <ListRow
+            icon={kind === 'draft' ? FilePen : Bookmark}
+            title={title}
+            subtitle={`${sizeAndDate}\n${joinSummary(relatedNames)}`.trim()}
+            end={renderPrice()}
+            onPress={onOpen}
+          />
+        </Stack>
+        <IconButton
+          icon={EllipsisVertical}
+          label={t('list.menu', { name: title })}
+          onPress={onOpenMenu}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: -space.md },
+  price: { maxWidth: '40%' },
+});

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Stack, Text } from '@/components/common';
+import { calculatePrintSeconds } from '@/domain/pricing/metrics';
+import { priceAt } from '@/domain/pricing/price';
+import { useFormat } from '@/hooks/useFormat';
+import { space } from '@/theme';
+import { useCalculator } from '../calculatorContext';
+import { formatProfit, getProfitTone } from './profitText';
+
+/** The price and the true profit, or the reason why there is no price. */
+export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
+  const { t } = useTranslation('calculator');
+  const format = useFormat();
+  const { calculation, quote, invalidFields } = useCalculator();
+  const { price, problem, input } = quote;
+  const figureVariant = isLarge ? 'figure' : 'title';
+  const detailVariant = isLarge ? 'strong' : 'label';
+
+  if (invalidFields[0]) {
+    return (
+      <Text variant={detailVariant} tone="danger" testID="price-problem">
+        {t('errors.invalidField', { label: invalidFields[0].label })}
+      </Text>
+    );
+  }
+  if (problem) {
+    const tone = problem === 'nothingKept' ? 'danger' : 'quiet';
+    return (
+      <Text variant={detailVariant} tone={tone} testID="price-problem">
+        {t(`problems.${problem}`)}
+      </Text>
+    );
+  }
+  if (!price) {
+    const printSeconds = calculatePrintSeconds(calculation, calculation.seconds);
+    return (
+      <Stack gap="none">
+        <Text variant={figureVariant}>{format.quantity(input.quantity, 'pcs')}</Text>
+        {printSeconds ? (
+          <Text variant={detailVariant} tone="quiet">
+            {t('summary.printTime', { time: format.duration(printSeconds) })}
+          </Text>
+        ) : null}
+      </Stack>
+    );
+  }
+
+  const listTotal = priceAt(price.listUnitPrice, null, { ...input, discountPct: 0 }).total;
+  return (
+    <Stack gap="none">
+      <Stack row wrap gap="none" align="baseline" style={styles.line}>
+        <Text variant={figureVariant} testID="price-total" style={styles.figure}>
+          {format.money(price.total)}
+        </Text>
+        {listTotal.compare(price.total) > 0 && (
+          <Text struck tone="quiet" testID="price-list">
+            {format.money(listTotal)}
+          </Text>
+        )}
+      </Stack>
+      <Stack row wrap gap="none" style={styles.line}>
+        <Text variant={detailVariant} tone={getProfitTone(price.profit)} testID="price-profit">
+          {formatProfit(price.profit, format)}
+        </Text>
+        {input.quantity > 1 && (
+          <Text variant={detailVariant} tone="quiet" testID="price-unit">
+            {format.unitPrice(price.unitPrice, 'pcs')}
+          </Text>
+        )}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { columnGap: space.sm },
+  figure: { maxWidth: '100%' },
+});
