@@ -1,13 +1,16 @@
-import { useTheme } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import type { TrendMonth } from '@/domain/finance/trend';
 import { useFormat } from '@/hooks/useFormat';
 import { typeScale, usePalette } from '@/theme';
 
 const CHART_HEIGHT = 220;
+// In a browser, SVG text defaults to a serif typeface.
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+});
 const THOUSAND = 1000;
 const MILLION = 1_000_000;
 
@@ -15,7 +18,6 @@ export function TrendChart({ months }: { months: readonly TrendMonth[] }) {
   const { t } = useTranslation('finance');
   const format = useFormat();
   const { card, border, text, accent, tones } = usePalette();
-  const { fonts } = useTheme();
   const [width, setWidth] = useState(0);
 
   // Hermes on iOS lacks Intl's compact notation.
@@ -59,7 +61,7 @@ export function TrendChart({ months }: { months: readonly TrendMonth[] }) {
             text,
             mutedText: tones.quiet.ink,
             typography: {
-              fontFamily: fonts.regular.fontFamily,
+              fontFamily: FONT_FAMILY,
               axisLabelSize: typeScale.caps.fontSize,
               legendLabelSize: typeScale.small.fontSize,
             },
