@@ -10,6 +10,7 @@ const MAX_ROWS = 5000;
 const MAX_CELL_LENGTH = 200;
 
 const UNIT_CELL = /^[([]?(g|kg|grams|ml|l|units?)[)\]]?$/i;
+const SYMBOLS_ONLY = /^[-=_*#`%$€£¥]*$/;
 const TOTAL_LABEL = /^(grand total|sub ?total|totals?|sum|summe|gesamt|итого|всего):?$/i;
 
 export interface TableRow {
@@ -76,9 +77,10 @@ function mergeUnitRow(table: ImportTable): ImportTable {
 }
 
 function isDataRow({ cells }: TableRow, headers: readonly string[]): boolean {
-  const firstText = cells.find(cell => cell !== '');
+  const isBlank = SYMBOLS_ONLY.test(cells.join(''));
+  const isTotal = TOTAL_LABEL.test(cells.find(cell => cell !== '') ?? '');
   const repeatsHeader = cells.join() === headers.join();
-  return firstText !== undefined && !TOTAL_LABEL.test(firstText) && !repeatsHeader;
+  return !isBlank && !isTotal && !repeatsHeader;
 }
 
 /** Reads a CSV or JSON `file` into headers and data rows. */

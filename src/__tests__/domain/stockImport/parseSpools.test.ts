@@ -28,6 +28,7 @@ async function listSpools(text, options) {
 test.each([
   ['a clean file', `${HEADER}\n${ROW}`],
   ['a BOM and mixed line endings', `\uFEFF${HEADER}\r\n\r${ROW}\n`],
+  ['a ruler row', `${HEADER}\n---,---,$,,\n${ROW}`],
   ['title rows', `Stock list\nExported by,me\n\n${HEADER}\n${ROW}`],
   ['empty, total and repeated header rows', `${HEADER}\n,,,,\n${ROW}\n${HEADER}\nTotal,1500,,600,`],
   ['a row of units', `Name,Weight,Price,Remaining,Date\n,kg,EUR,%,\nJet,1.5,1234.5,40,2025-03-14`],
