@@ -14,13 +14,15 @@ import { SaveErrorBanner } from './SaveErrorBanner';
 /** One column above a fixed price bar, or two columns on a wide window. */
 export function CalculatorLayout() {
   const isWide = useIsWide();
-  const bottomPadding = { paddingBottom: space.xl + useBottomInset() };
+  const paddingBottom = space.xl + useBottomInset();
   const scrollView = useRef<ScrollView>(null);
-  const resultsOffset = useRef(0);
+  const contentHeight = useRef(0);
+  const resultsHeight = useRef(0);
 
   function scrollToResults() {
     Keyboard.dismiss();
-    scrollView.current?.scrollTo({ y: resultsOffset.current });
+    const resultsOffset = contentHeight.current - resultsHeight.current - paddingBottom;
+    scrollView.current?.scrollTo({ y: resultsOffset });
   }
 
   return (
@@ -29,17 +31,25 @@ export function CalculatorLayout() {
         <View style={styles.inputColumn}>
           <ScrollView
             ref={scrollView}
+            // Keeps the focused field in place when a banner appears above it.
+            maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+            onContentSizeChange={(_, height) => {
+              contentHeight.current = height;
+            }}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.inputContent, bottomPadding]}
+            contentContainerStyle={[styles.inputContent, { paddingBottom }]}
           >
-            <View
-              onLayout={({ nativeEvent: { layout } }) => {
-                resultsOffset.current = layout.y + layout.height;
-              }}
-            >
-              <CalculatorInputs />
-            </View>
-            {!isWide && <CalculatorResults />}
+            <CalculatorInputs />
+            {!isWide && (
+              <View
+                style={styles.inlineResults}
+                onLayout={event => {
+                  resultsHeight.current = event.nativeEvent.layout.height;
+                }}
+              >
+                <CalculatorResults />
+              </View>
+            )}
           </ScrollView>
         </View>
         {isWide && (
@@ -52,7 +62,7 @@ export function CalculatorLayout() {
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={bottomPadding}
+              contentContainerStyle={{ paddingBottom }}
             >
               <CalculatorResults />
             </ScrollView>
@@ -73,6 +83,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   inputColumn: { flex: 6 },
-  inputContent: { padding: space.lg, gap: space.lg },
+  inputContent: { padding: space.lg, gap: space.md },
+  inlineResults: { paddingTop: space.md },
   resultColumn: { flex: 5, paddingTop: space.lg, paddingRight: space.lg },
 });

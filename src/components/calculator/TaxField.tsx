@@ -5,8 +5,8 @@ import type { ParsedProps } from '@/components/form/ParsedField';
 import { RULES } from '@/domain/numbers/rules';
 import { TAX_KINDS, type Tax } from '@/domain/records/calculationFields';
 
-/** `error`, `onFaulty` and `ref` apply to the rate input. */
-interface Props extends Pick<ParsedProps, 'error' | 'onFaulty' | 'ref'> {
+/** The inherited props apply to the rate input. */
+interface Props extends Pick<ParsedProps, 'error' | 'onFaulty' | 'keepsTextOnFocus' | 'ref'> {
   value: Tax;
   onChange(tax: Tax): void;
 }

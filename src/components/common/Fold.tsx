@@ -27,6 +27,7 @@ export function Fold({ title, summary, icon, heldOpen, children }: PropsWithChil
         icon={icon}
         title={title}
         subtitle={summary}
+        maxSubtitleLines={1}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
         end={<Icon icon={open ? ChevronUp : ChevronDown} />}

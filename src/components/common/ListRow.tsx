@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface Props extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  maxSubtitleLines?: number;
   /** Shown on a tinted tile; `start` takes anything else, such as a swatch. */
   icon?: LucideIcon;
   tone?: Tone;
@@ -22,6 +23,7 @@ interface Props extends AccessibilityProps {
 export function ListRow({
   title,
   subtitle,
+  maxSubtitleLines = 3,
   icon,
   tone = 'accent',
   start,
@@ -43,7 +45,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="quiet" numberOfLines={3}>
+          <Text variant="small" tone="quiet" numberOfLines={maxSubtitleLines}>
             {subtitle}
           </Text>
         ) : null}

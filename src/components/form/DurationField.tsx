@@ -12,9 +12,9 @@ export function DurationField(field: ParsedProps) {
     <ParsedField
       keyboardType="numbers-and-punctuation"
       {...field}
-      read={text => readDuration(text, decimalMark)}
-      show={format.duration}
-      max={format.duration(RULES.seconds.max)}
+      parseText={text => readDuration(text, decimalMark)}
+      formatValue={format.duration}
+      maxText={format.duration(RULES.seconds.max)}
     />
   );
 }

@@ -19,6 +19,7 @@ export function NumberField({ rule, ...field }: NumberFieldProps) {
     pcs: t('units.pcs'),
     money: format.currency,
     percent: '%',
+    minutes: undefined,
     plain: undefined,
   };
   return (
@@ -26,9 +27,9 @@ export function NumberField({ rule, ...field }: NumberFieldProps) {
       inputMode={rule.places === 0 ? 'numeric' : 'decimal'}
       suffix={units[rule.measure]}
       {...field}
-      read={text => readNumber(text, decimalMark, rule)}
-      show={format.typed}
-      max={format.number(rule.max)}
+      parseText={text => readNumber(text, decimalMark, rule)}
+      formatValue={format.typed}
+      maxText={format.number(rule.max)}
     />
   );
 }

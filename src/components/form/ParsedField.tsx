@@ -9,60 +9,69 @@ export interface ParsedProps extends Omit<TextFieldProps, 'value' | 'onChange'> 
   /** Called on each keystroke that leaves readable text; a blank gives null. */
   onChange(value: Decimal | null): void;
   /** Told whether the field shows text that `value` does not stand for. */
-  onFaulty?(faulty: boolean): void;
+  onFaulty?(isInvalid: boolean): void;
+  /** Ignores changes of `value` from the moment of focus, not only from the first keystroke. */
+  keepsTextOnFocus?: boolean;
 }
 
 interface Props extends ParsedProps {
-  read(text: string): Reading;
-  show(value: Decimal): string;
-  max: string;
+  parseText(text: string): Reading;
+  formatValue(value: Decimal): string;
+  maxText: string;
 }
 
-/**
- * Keeps what is being typed as text of its own, so that a value arriving from
- * elsewhere never replaces it or moves the cursor.
- */
+/** Holds the typed text until blur, so that a change of `value` cannot replace it. */
 export function ParsedField({
   value,
   onChange,
   onFaulty,
-  read,
-  show,
-  max,
+  keepsTextOnFocus,
+  parseText,
+  formatValue,
+  maxText,
   error,
   ...field
 }: Props) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState<string | null>(null);
-  const reading = typed === null ? null : read(typed);
-  const fault = reading && 'fault' in reading ? reading.fault : null;
-  const faulty = fault !== null;
+  const [localText, setLocalText] = useState<string | null>(null);
+  const valueText = value === null ? '' : formatValue(value);
+  const parseResult = localText === null ? null : parseText(localText);
+  const parseError = parseResult && 'fault' in parseResult ? parseResult.fault : null;
+  const isInvalid = parseError !== null;
 
-  const report = useEffectEvent((state: boolean) => onFaulty?.(state));
+  const reportValidity = useEffectEvent((isTextInvalid: boolean) => onFaulty?.(isTextInvalid));
   useEffect(() => {
-    if (!faulty) {
+    if (!isInvalid) {
       return;
     }
-    report(true);
-    return () => report(false);
-  }, [faulty]);
+    reportValidity(true);
+    return () => reportValidity(false);
+  }, [isInvalid]);
 
   return (
     <TextField
       autoCapitalize="none"
       autoCorrect={false}
       {...field}
-      value={typed ?? (value === null ? '' : show(value))}
-      error={fault ? t(`fields.${fault}`, { max }) : error}
+      value={localText ?? valueText}
+      error={parseError ? t(`fields.${parseError}`, { max: maxText }) : error}
       onChange={text => {
-        setTyped(text);
-        const next = read(text);
-        if ('value' in next) {
-          onChange(next.value);
+        setLocalText(text);
+        const result = parseText(text);
+        if ('value' in result) {
+          onChange(result.value);
         }
       }}
+      onFocus={event => {
+        if (keepsTextOnFocus) {
+          setLocalText(localText ?? valueText);
+        }
+        field.onFocus?.(event);
+      }}
       onBlur={event => {
-        setTyped(faulty ? typed : null);
+        if (!isInvalid) {
+          setLocalText(null);
+        }
         field.onBlur?.(event);
       }}
     />

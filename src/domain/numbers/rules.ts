@@ -11,7 +11,7 @@ export const RULES = {
   share: { measure: 'percent', max: 100, places: 4 },
   failureShare: { measure: 'percent', max: 99, places: 4 },
   markup: { measure: 'percent', max: 100_000, places: 4 },
-  minutes: { measure: 'plain', max: 100_000, places: 4 },
+  minutes: { measure: 'minutes', max: 100_000, places: 4 },
   seconds: { measure: 'plain', max: 36_000_000, places: 4 },
   watts: { measure: 'plain', max: 50_000, places: 2 },
   lifetimeHours: { measure: 'plain', max: 1_000_000, places: 2, positive: true },

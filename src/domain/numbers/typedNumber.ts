@@ -8,7 +8,7 @@ export type NumberFault =
 /** A blank reads as null. */
 export type Reading = { value: Decimal | null } | { fault: NumberFault };
 
-export type Measure = 'g' | 'ml' | 'pcs' | 'money' | 'percent' | 'plain';
+export type Measure = 'g' | 'ml' | 'pcs' | 'money' | 'percent' | 'minutes' | 'plain';
 
 export interface NumberRule {
   measure: Measure;
@@ -27,13 +27,17 @@ const UNIT_FACTORS: Partial<Record<Measure, Map<string, number>>> = {
     ...['ml', 'cc', 'cm³', 'мл'].map(name => [name, 1] as const),
     ...['l', 'л'].map(name => [name, 1000] as const),
   ]),
+  minutes: new Map([
+    ...['m', 'min', 'mins', 'minute', 'minutes', 'мин'].map(name => [name, 1] as const),
+    ...['h', 'hr', 'hrs', 'hour', 'hours', 'ч'].map(name => [name, 60] as const),
+  ]),
 };
 
 const HARMLESS_UNITS: Partial<Record<Measure, RegExp>> = {
   pcs: /^(pcs?|pieces?|x|×|шт)$/,
   money: /^([a-z]{0,3}[$€£¥₽₴₹₩₺₪₫฿₸₱₦]|[a-z]{3}|zł|kč|kr|ft|fr|р|руб|грн)$/,
   percent: /^%$/,
-  plain: /^(w|h|hours?|min|mins|minutes?|mm|g\/cm³)$/,
+  plain: /^(w|h|hours?|mm|g\/cm³)$/,
 };
 
 function unitFactor(unit: string, measure: Measure): number | undefined {

@@ -1,6 +1,7 @@
 import { exact, sum, sumIfKnown, ZERO, type Exact } from '../numbers/exact';
 import type { Job, QuotedCost, QuotedPrice, Source } from '../records/calculationFields';
 import type { Records } from '../records/records';
+import { isSaleExtra } from '../stock/jobDemand';
 import type { Cost } from './cost';
 import type { Price, SaleTerms } from './price';
 import { buildPriceInput } from './priceInput';
@@ -8,8 +9,13 @@ import { priceJob } from './priceJob';
 
 const serializeAmount = (value: Exact | null) => value?.toDecimal() ?? null;
 
+function sumExtraCosts(extras: Cost['working']['extras']): Exact {
+  return sum(extras.map(line => line.cost ?? ZERO));
+}
+
 function freezeCost(cost: Cost): QuotedCost {
   const { extras, machines } = cost.working;
+  const typedExtras = extras.filter(line => !line.taking);
   return {
     material: serializeAmount(cost.material),
     electricity: cost.electricity.toDecimal(),
@@ -17,7 +23,8 @@ function freezeCost(cost: Cost): QuotedCost {
     failures: serializeAmount(cost.failures),
     labor: cost.labor.toDecimal(),
     stockExtras: serializeAmount(sumIfKnown(extras.map(line => (line.taking ? line.cost : ZERO)))),
-    otherExtras: sum(extras.map(line => (line.taking ? ZERO : (line.cost ?? ZERO)))).toDecimal(),
+    otherExtras: sumExtraCosts(typedExtras).toDecimal(),
+    saleExtras: sumExtraCosts(typedExtras.filter(isSaleExtra)).toDecimal(),
     total: serializeAmount(cost.total),
     wearByMachine: machines.map(line => (line.wear ?? ZERO).toDecimal()),
     omitted: cost.omitted,

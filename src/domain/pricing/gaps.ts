@@ -120,7 +120,11 @@ function findRateGaps(job: Job, cost: Cost): Gap[] {
   return gaps;
 }
 
-/** Lists the gaps of `calculation`. Money gaps are excluded unless `canSeeMoney`. */
+function isEstimate({ type }: Gap): boolean {
+  return type === 'estimatedQty' || type === 'estimatedPrice' || type === 'shortage';
+}
+
+/** Lists the gaps of `calculation`, estimates last. Money gaps require `canSeeMoney`. */
 export function findGaps(
   records: Records,
   calculation: Calculation,
@@ -133,11 +137,11 @@ export function findGaps(
     ...findExtraGaps(records, calculation, canSeeMoney),
     ...findStockGaps(records, cost, canSeeMoney),
   ];
-  if (!canSeeMoney) {
-    return gaps;
+  if (canSeeMoney) {
+    gaps.push(...findRateGaps(job, cost));
   }
   if (calculation.channelId && !records.get('channel', calculation.channelId)) {
     gaps.push({ type: 'deletedChannel' });
   }
-  return [...gaps, ...findRateGaps(job, cost)];
+  return [...gaps.filter(gap => !isEstimate(gap)), ...gaps.filter(isEstimate)];
 }

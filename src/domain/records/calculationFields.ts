@@ -130,6 +130,8 @@ const quotedCostSchema = z.strictObject({
   labor: amount,
   stockExtras: amount.nullable(),
   otherExtras: amount,
+  /** The part of `otherExtras` that is delivery or per-order packaging. */
+  saleExtras: amount.optional(),
   total: amount.nullable(),
   /** In the order of the job's machines; adds up to `wear`. */
   wearByMachine: z.array(amount).max(MAX_LINES),

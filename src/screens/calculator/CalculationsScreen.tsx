@@ -105,7 +105,6 @@ export default function CalculationsScreen({ route }: ScreenProps<'Calculations'
         keyOf={entry => entry.row.id}
         renderItem={entry => (
           <CalculationCard
-            kind={kind}
             entry={entry}
             title={getTitle(entry.row)}
             onOpen={() => openCalculation(entry.row)}

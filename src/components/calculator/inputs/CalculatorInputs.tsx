@@ -15,7 +15,7 @@ import { StartActions } from './StartActions';
 export function CalculatorInputs() {
   const { seeMoney } = useAccess();
   return (
-    <Stack>
+    <>
       <StartActions />
       <JobCard />
       {seeMoney && <PricingCard />}
@@ -29,6 +29,6 @@ export function CalculatorInputs() {
         {seeMoney && <FeesFold />}
       </Stack>
       <SaveTemplateButton />
-    </Stack>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { User } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ClientField } from '@/components/clients/ClientField';
 import { buildClientPatch } from '@/domain/pricing/edits';
 import { useRecord } from '@/hooks/useRecords';
@@ -12,16 +13,20 @@ export function ClientFold() {
   const { t } = useTranslation('calculator');
   const { editor, calculation } = useCalculator();
   const client = useRecord('client', calculation.clientId);
+
+  function selectClient(clientId: string | null) {
+    // A focused discount field would keep its text over the client's discount.
+    Keyboard.dismiss();
+    editor.applyPatch(buildClientPatch(editor.replica.records, clientId));
+  }
+
   return (
     <CalculatorFold
       icon={User}
       title={t('client.title')}
       summary={joinSummary([client?.name, calculation.name.trim()], t('none'))}
     >
-      <ClientField
-        value={calculation.clientId}
-        onChange={clientId => editor.applyPatch(buildClientPatch(editor.replica.records, clientId))}
-      />
+      <ClientField value={calculation.clientId} onChange={selectClient} />
       <JobNameField />
     </CalculatorFold>
   );

@@ -12,7 +12,7 @@ export interface DraftNumberFieldProps extends ParsedProps {
 export function DraftNumberField({ rule, ...fieldProps }: DraftNumberFieldProps) {
   const validityProps = useFieldValidity(fieldProps.label);
   if (rule === 'duration') {
-    return <DurationField {...fieldProps} {...validityProps} />;
+    return <DurationField keepsTextOnFocus {...fieldProps} {...validityProps} />;
   }
-  return <NumberField {...fieldProps} {...validityProps} rule={rule} />;
+  return <NumberField keepsTextOnFocus {...fieldProps} {...validityProps} rule={rule} />;
 }

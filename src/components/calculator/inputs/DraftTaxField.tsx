@@ -10,6 +10,7 @@ export function DraftTaxField({ error }: { error: string | undefined }) {
   return (
     <TaxField
       {...validityProps}
+      keepsTextOnFocus
       error={error}
       value={quote.input.tax}
       onChange={tax => editor.applyPatch({ tax })}

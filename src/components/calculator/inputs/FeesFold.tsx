@@ -1,12 +1,13 @@
 import { Percent } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/common';
-import { exact, type Decimal } from '@/domain/numbers/exact';
+import { exact, sum, type Decimal } from '@/domain/numbers/exact';
 import { RULES } from '@/domain/numbers/rules';
+import { fixedFees } from '@/domain/pricing/price';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
 import { useCalculator } from '../calculatorContext';
-import { describeFees, FIXED_FEES, PERCENT_FEES } from '../feeText';
+import { FIXED_FEES, PERCENT_FEES } from '../feeText';
 import { joinSummary } from '../joinSummary';
 import { CalculatorFold } from './CalculatorFold';
 import { ChannelSelect } from './ChannelSelect';
@@ -21,7 +22,17 @@ export function FeesFold() {
   const { fees, tax } = quote.input;
   const isNothingKept = quote.problem === 'nothingKept';
 
-  const summaryParts = [channel?.name, ...describeFees(fees, format)];
+  const feePct = sum(PERCENT_FEES.map(name => fees[name]));
+  const fixedFeeTotal = fixedFees(quote.input);
+  const summaryParts = [channel?.name];
+  if (feePct.isPositive()) {
+    summaryParts.push(
+      t('fees.summary.percent', { value: format.percent(feePct, RULES.share.places) }),
+    );
+  }
+  if (fixedFeeTotal.isPositive()) {
+    summaryParts.push(t('fees.summary.fixed', { value: format.money(fixedFeeTotal) }));
+  }
   if (exact(tax.pct).isPositive()) {
     summaryParts.push(t('tax.summary', { percent: format.percent(tax.pct, RULES.share.places) }));
   }

@@ -16,10 +16,12 @@ export function QuantityFold() {
   const { t } = useTranslation('calculator');
   const format = useFormat();
   const { editor, calculation } = useCalculator();
+  const plateCount = platesOf(calculation);
   const summary = joinSummary([
     format.quantity(calculation.quantity, 'pcs'),
     t(calculation.fullPlates ? 'quantity.fullPlateCount' : 'quantity.plateCount', {
-      count: platesOf(calculation),
+      count: plateCount,
+      value: format.number(plateCount),
     }),
   ]);
   return (

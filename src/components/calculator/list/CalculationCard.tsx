@@ -1,8 +1,7 @@
-import { Bookmark, EllipsisVertical, FilePen } from 'lucide-react-native';
+import { EllipsisVertical } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, IconButton, ListRow, Stack, Text } from '@/components/common';
-import type { CalculationKind } from '@/domain/pricing/defaults';
 import { buildQuote, listIncompleteLines } from '@/domain/pricing/quote';
 import type { CalculationEntry } from '@/domain/pricing/search';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,14 +11,13 @@ import { space } from '@/theme';
 import { joinSummary } from '../joinSummary';
 
 interface Props {
-  kind: CalculationKind;
   entry: CalculationEntry;
   title: string;
   onOpen(): void;
   onOpenMenu(): void;
 }
 
-export function CalculationCard({ kind, entry, title, onOpen, onOpenMenu }: Props) {
+export function CalculationCard({ entry, title, onOpen, onOpenMenu }: Props) {
   const { t } = useTranslation('calculator');
   const format = useFormat();
   const { seeMoney } = useAccess();
@@ -48,7 +46,6 @@ export function CalculationCard({ kind, entry, title, onOpen, onOpenMenu }: Prop
       <Stack row gap="none">
         <Stack grow style={styles.row}>
           <ListRow
-            icon={kind === 'draft' ? FilePen : Bookmark}
             title={title}
             subtitle={`${sizeAndDate}\n${joinSummary(relatedNames)}`.trim()}
             end={renderPrice()}

@@ -1,7 +1,9 @@
+import { ChevronDown } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Stack, Touchable } from '@/components/common';
+import { Icon, Stack, Touchable } from '@/components/common';
 import { space, usePalette } from '@/theme';
+import { useCalculator } from '../calculatorContext';
 import { CreateOrderButton } from '../CreateOrderButton';
 import { GapStrip } from '../gaps/GapStrip';
 import { SaveErrorBanner } from '../SaveErrorBanner';
@@ -11,6 +13,7 @@ import { QuoteSummary } from './QuoteSummary';
 export function PriceBar({ onPressSummary }: { onPressSummary(): void }) {
   const { t } = useTranslation('calculator');
   const { card, border } = usePalette();
+  const { price } = useCalculator().quote;
   return (
     <View style={[styles.bar, { backgroundColor: card, borderColor: border }]}>
       <GapStrip onShowList={onPressSummary} />
@@ -22,7 +25,10 @@ export function PriceBar({ onPressSummary }: { onPressSummary(): void }) {
             onPress={onPressSummary}
             style={styles.summary}
           >
-            <QuoteSummary />
+            <View style={styles.figures}>
+              <QuoteSummary />
+            </View>
+            {price ? <Icon icon={ChevronDown} size={18} /> : null}
           </Touchable>
           <CreateOrderButton />
         </Stack>
@@ -34,5 +40,13 @@ export function PriceBar({ onPressSummary }: { onPressSummary(): void }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  summary: { flex: 1, minHeight: 52 },
+  summary: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+  },
+  figures: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Stack, Text } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/common';
 import { calculatePrintSeconds } from '@/domain/pricing/metrics';
 import { priceAt } from '@/domain/pricing/price';
 import { useFormat } from '@/hooks/useFormat';
@@ -35,21 +35,21 @@ export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
   if (!price) {
     const printSeconds = calculatePrintSeconds(calculation, calculation.seconds);
     return (
-      <Stack gap="none">
+      <View>
         <Text variant={figureVariant}>{format.quantity(input.quantity, 'pcs')}</Text>
         {printSeconds ? (
           <Text variant={detailVariant} tone="quiet">
             {t('summary.printTime', { time: format.duration(printSeconds) })}
           </Text>
         ) : null}
-      </Stack>
+      </View>
     );
   }
 
   const listTotal = priceAt(price.listUnitPrice, null, { ...input, discountPct: 0 }).total;
   return (
-    <Stack gap="none">
-      <Stack row wrap gap="none" align="baseline" style={styles.line}>
+    <View>
+      <View style={styles.line}>
         <Text variant={figureVariant} testID="price-total" style={styles.figure}>
           {format.money(price.total)}
         </Text>
@@ -58,8 +58,8 @@ export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
             {format.money(listTotal)}
           </Text>
         )}
-      </Stack>
-      <Stack row wrap gap="none" style={styles.line}>
+      </View>
+      <View style={styles.line}>
         <Text variant={detailVariant} tone={getProfitTone(price.profit)} testID="price-profit">
           {formatProfit(price.profit, format)}
         </Text>
@@ -68,12 +68,12 @@ export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
             {format.unitPrice(price.unitPrice, 'pcs')}
           </Text>
         )}
-      </Stack>
-    </Stack>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   figure: { maxWidth: '100%' },
 });
