@@ -1,36 +1,49 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormNumber, FormSheet } from '@/components/form';
 import { describeDemand } from '@/components/stock/describeDemand';
 import { ResultBox } from '@/components/stock/ResultBox';
+import { ShortageQuestion } from '@/components/stock/ShortageQuestion';
 import { showToast } from '@/contexts/overlays';
 import type { Model } from '@/domain/catalog/jobs';
 import {
   estimateProductionCost,
+  getPiecesPerPlate,
   moveModelToStock,
   planProduction,
 } from '@/domain/catalog/production';
+import { dayOf } from '@/domain/days';
 import type { Decimal } from '@/domain/numbers/exact';
 import { RULES } from '@/domain/numbers/rules';
 import { calculateJobDemand } from '@/domain/stock/jobDemand';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedgerCommit } from '@/hooks/useLedgerCommit';
-import { useRecords } from '@/hooks/useRecords';
-import { useAccess } from '@/hooks/useReplica';
+import { useRecord, useRecords } from '@/hooks/useRecords';
+import { useAccess, useReplica } from '@/hooks/useReplica';
 
 interface Props {
   model: Model;
+  /** Defaults to one plate. */
   defaultQuantity?: Decimal;
   onClose(): void;
 }
 
-export function ToStockSheet({ model, defaultQuantity = '1', onClose }: Props) {
+export function ToStockSheet({ model, defaultQuantity, onClose }: Props) {
   const { t } = useTranslation(['catalog', 'stock']);
   const format = useFormat();
   const { seeMoney } = useAccess();
   const commitEntries = useLedgerCommit();
-  const form = useForm<{ quantity: Decimal | null }>({
-    defaultValues: { quantity: defaultQuantity },
+  const replica = useReplica();
+  const finishedGood = useRecord('item', model.itemId);
+  const form = useForm<{ quantity: Decimal | null; coversShortage: boolean }>({
+    defaultValues: {
+      quantity: defaultQuantity ?? String(getPiecesPerPlate(replica.records, model)),
+      coversShortage: false,
+    },
+  });
+  const { field: coversShortage } = useController({
+    control: form.control,
+    name: 'coversShortage',
   });
   const quantity = Number(useWatch({ control: form.control, name: 'quantity' }) ?? 1);
   const { componentRows, cost } = useRecords(
@@ -47,7 +60,9 @@ export function ToStockSheet({ model, defaultQuantity = '1', onClose }: Props) {
   );
 
   async function saveProduction() {
-    const isSaved = await commitEntries(moveModelToStock(model.id, quantity));
+    const isSaved = await commitEntries(
+      moveModelToStock(model.id, quantity, { coversShortage: coversShortage.value }),
+    );
     if (isSaved) {
       showToast({
         message: t('toStock.saved', { qty: format.quantity(quantity, 'pcs'), name: model.name }),
@@ -64,6 +79,14 @@ export function ToStockSheet({ model, defaultQuantity = '1', onClose }: Props) {
       saveLabel={t('stock:order.addToStock')}
       onClose={onClose}
     >
+      {finishedGood ? (
+        <ShortageQuestion
+          item={finishedGood}
+          day={dayOf(replica.now())}
+          value={coversShortage.value}
+          onChange={coversShortage.onChange}
+        />
+      ) : null}
       <FormNumber
         control={form.control}
         name="quantity"

@@ -1,7 +1,8 @@
+import { Ban } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChipRow, Swatch, Touchable } from '@/components/common';
+import { ChipRow, Icon, Swatch, Touchable } from '@/components/common';
 import { FieldFrame } from '@/components/form';
 import { radius, usePalette } from '@/theme';
 
@@ -45,7 +46,7 @@ export function ColorField({ value, onChange }: Props) {
             onPress={() => onChange(color)}
             style={[styles.option, color === value && { borderColor: tones.accent.ink }]}
           >
-            <Swatch color={color} size={34} />
+            {color ? <Swatch color={color} size={34} /> : <Icon icon={Ban} size={26} />}
           </Touchable>
         ))}
       </ChipRow>

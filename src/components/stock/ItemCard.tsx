@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Card, Stack, Text } from '@/components/common';
 import type { Item } from '@/domain/stock/items';
 import { summarizeItem } from '@/domain/stock/summary';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
+import { space } from '@/theme';
 import { formatDaysLeft } from './formatDaysLeft';
 import { formatEstimate } from './formatEstimate';
 import { ItemIcon } from './ItemIcon';
@@ -29,9 +31,13 @@ export function ItemCard({ item, now, onPress }: Props) {
         <ItemIcon item={item} />
         <Stack grow gap="xs">
           <Stack row align="flex-start">
-            <Text variant="strong" numberOfLines={2} grow>
-              {item.name}
-            </Text>
+            <Stack row wrap grow gap="xs">
+              <Text variant="strong" numberOfLines={2} style={styles.name}>
+                {item.name}
+              </Text>
+              {summary.isLow && <Badge label={t('badges.low')} tone="danger" />}
+              {needsPrice && <Badge label={t('badges.noPrice')} tone="warning" />}
+            </Stack>
             <Text variant="strong" tone={summary.isLow ? 'danger' : undefined}>
               {format.quantity(summary.qtyLeft, item.unit)}
             </Text>
@@ -49,14 +55,10 @@ export function ItemCard({ item, now, onPress }: Props) {
               </Text>
             ) : null}
           </Stack>
-          {summary.isLow || needsPrice ? (
-            <Stack row gap="xs">
-              {summary.isLow && <Badge label={t('badges.low')} tone="danger" />}
-              {needsPrice && <Badge label={t('badges.noPrice')} tone="warning" />}
-            </Stack>
-          ) : null}
         </Stack>
       </Stack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1, marginRight: space.xs } });

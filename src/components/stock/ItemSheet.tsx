@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/common';
@@ -36,12 +37,12 @@ export function ItemSheet({ item, category: initialCategory, onAdded, onClose }:
   const { control } = form;
   const [category, type] = useWatch({ control, name: ['category', 'type'] });
   const { newId } = useReplica();
+  const [itemId] = useState(() => item?.id ?? newId());
 
   async function saveItem(values: ItemFields, changed: Partial<ItemFields>) {
     if (item) {
       return commit(() => [update('item', item.id, trimTexts(changed))]);
     }
-    const itemId = newId();
     const fields = buildItemFields(category, { ...values, unit: CATEGORY_UNITS[category] });
     const isSaved = await commit(() => [create('item', itemId, fields)]);
     if (isSaved) {
@@ -58,7 +59,7 @@ export function ItemSheet({ item, category: initialCategory, onAdded, onClose }:
         onSave={saveItem}
         onClose={onClose}
       >
-        <ItemIdentityFields categories={item ? [item.category] : ITEM_CATEGORIES} />
+        <ItemIdentityFields itemId={itemId} categories={item ? [item.category] : ITEM_CATEGORIES} />
         <ItemStorageFields />
         {isMaterial(category) && (
           <Stack row>

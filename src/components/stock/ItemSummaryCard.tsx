@@ -32,7 +32,7 @@ export function ItemSummaryCard({ item, now }: { item: Item; now: number }) {
   const daysFigure = {
     label: t('item.lasts'),
     value:
-      daysLeft === null
+      daysLeft === null || summary.qtyLeft.isZero()
         ? t('common:unknown')
         : t('item.days', { count: daysLeft, days: format.number(daysLeft) }),
   };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form';
 import { showToast } from '@/contexts/overlays';
@@ -57,13 +57,17 @@ export function ReceiveSheet({ itemId, prefill = {}, categories = [], onSaved, o
       paid: null,
       shipping: null,
       day: dayOf(replica.now()),
-      coversShortage: 'no',
+      coversShortage: false,
     };
   }
 
   const [defaultValues] = useState(buildDefaultValues);
   const form = useForm({ defaultValues });
   const day = useWatch({ control: form.control, name: 'day' });
+  const { field: coversShortage } = useController({
+    control: form.control,
+    name: 'coversShortage',
+  });
 
   function handleCategoryChange(category: ItemCategory) {
     const unit = CATEGORY_UNITS[category];
@@ -85,7 +89,6 @@ export function ReceiveSheet({ itemId, prefill = {}, categories = [], onSaved, o
       ...values,
       itemId: targetId,
       density: getPurchaseDensity(values),
-      coversShortage: values.coversShortage === 'yes',
     };
     const isSaved = await commitEntries(context => [
       ...buildItemChanges(values, changed),
@@ -108,9 +111,18 @@ export function ReceiveSheet({ itemId, prefill = {}, categories = [], onSaved, o
         onClose={onClose}
       >
         {item ? (
-          <ShortageQuestion item={item} day={day} />
+          <ShortageQuestion
+            item={item}
+            day={day}
+            value={coversShortage.value}
+            onChange={coversShortage.onChange}
+          />
         ) : (
-          <ItemIdentityFields categories={categories} onCategoryChange={handleCategoryChange} />
+          <ItemIdentityFields
+            itemId={targetId}
+            categories={categories}
+            onCategoryChange={handleCategoryChange}
+          />
         )}
         <PurchaseFields />
         {item ? (

@@ -1,4 +1,3 @@
-import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Segmented, Stack, Text } from '@/components/common';
 import { resolveEntryTime } from '@/domain/stock/entryTime';
@@ -8,15 +7,19 @@ import { findOpenShortage } from '@/domain/stock/shortages';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useReplica } from '@/hooks/useReplica';
-import type { ReceiveValues } from './receiveForm';
+
+interface Props {
+  item: Item;
+  day: string;
+  value: boolean;
+  onChange(coversShortage: boolean): void;
+}
 
 /** Asks whether a shortage before `day` came from the batch being received. */
-export function ShortageQuestion({ item, day }: { item: Item; day: string }) {
+export function ShortageQuestion({ item, day, value, onChange }: Props) {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const replica = useReplica();
-  const { control } = useFormContext<ReceiveValues>();
-  const { field } = useController({ control, name: 'coversShortage' });
   const shortage = useRecords(
     records =>
       findOpenShortage(getStock(records, item.id), resolveEntryTime('receipt', day, replica.now())),
@@ -29,6 +32,7 @@ export function ShortageQuestion({ item, day }: { item: Item; day: string }) {
     qty: format.quantity(shortage.missingQty, item.unit),
     date: format.date(shortage.firstAt),
   };
+  const selectedOption = value ? 'yes' : 'no';
   const question = t('receive.shortage.question', details);
   return (
     <Stack gap="sm">
@@ -39,11 +43,11 @@ export function ShortageQuestion({ item, day }: { item: Item; day: string }) {
           { value: 'no', label: t('receive.shortage.no') },
           { value: 'yes', label: t('receive.shortage.yes') },
         ]}
-        value={field.value}
-        onChange={field.onChange}
+        value={selectedOption}
+        onChange={option => onChange(option === 'yes')}
       />
       <Text variant="small" tone="quiet">
-        {t(`receive.shortage.${field.value}Hint`, details)}
+        {t(`receive.shortage.${selectedOption}Hint`, details)}
       </Text>
     </Stack>
   );

@@ -10,7 +10,7 @@ export interface ReceiveValues extends ItemFields {
   paid: Decimal | null;
   shipping: Decimal | null;
   day: string;
-  coversShortage: 'yes' | 'no';
+  coversShortage: boolean;
 }
 
 /** Returns the density that converts `packSize` from grams, or null if no conversion applies. */

@@ -4,11 +4,12 @@ import { create, type Action, type Change } from '../records/change';
 import type { Fields, Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
-import { sumOtherProductionCosts } from '../stock/getStock';
+import { getStock, sumOtherProductionCosts } from '../stock/getStock';
 import { buildItemFields } from '../stock/items';
 import { calculateJobDemand, isSaleExtra } from '../stock/jobDemand';
 import { createDeduction, listPendingLineDeductions } from '../stock/orderDeduction';
 import { getProductionReceiptId, isLineInStock } from '../stock/productionRuns';
+import { getShortageCoveringTime } from '../stock/shortages';
 import { buildModelJob, getModelSource, requireModel, type Model } from './jobs';
 
 type Production = Fields<'production'>;
@@ -31,9 +32,13 @@ export function estimateProductionCost({ cost }: Production): Exact | null {
   return sumIfKnown([cost.material, cost.stockExtras, sumOtherProductionCosts(cost)]);
 }
 
+export function getPiecesPerPlate(records: Records, model: Model): number {
+  return records.get('template', model.templateId)?.piecesPerPlate ?? 1;
+}
+
 /** Returns the current cost of one piece of `model` when a full plate is made. */
 export function estimatePieceCost(records: Records, model: Model): Exact | null {
-  const quantity = records.get('template', model.templateId)?.piecesPerPlate ?? 1;
+  const quantity = getPiecesPerPlate(records, model);
   const plateCost = estimateProductionCost(planProduction(records, model.id, quantity));
   return plateCost?.over(quantity) ?? null;
 }
@@ -57,8 +62,15 @@ function createProduction(
   ];
 }
 
-/** Uses the components of `quantity` pieces of a model and receives them as finished goods. */
-export function moveModelToStock(modelId: string, quantity: number): Action {
+/**
+ * Uses the components of `quantity` pieces of a model and receives them as finished goods. With
+ * `coversShortage`, pieces that were already sold beyond the stock are drawn from this batch.
+ */
+export function moveModelToStock(
+  modelId: string,
+  quantity: number,
+  { coversShortage = false } = {},
+): Action {
   return ({ records, now, newId }) => {
     const productionId = newId();
     const production = planProduction(records, modelId, quantity);
@@ -72,7 +84,9 @@ export function moveModelToStock(modelId: string, quantity: number): Action {
         productionId,
       }),
     );
-    return [...uses, ...createProduction(productionId, production, { at: now })];
+    const stock = getStock(records, production.itemId);
+    const at = coversShortage ? getShortageCoveringTime(stock, now) : now;
+    return [...uses, ...createProduction(productionId, production, { at })];
   };
 }
 

@@ -8,7 +8,7 @@ import { findMovement, getStock, type ItemStock } from './getStock';
 import { convertGramsToMl } from './materials';
 import { collectSourceItemIds } from './productionRuns';
 import { qtyLeftIn, type Lot } from './queue';
-import { findOpenShortage } from './shortages';
+import { getShortageCoveringTime } from './shortages';
 
 interface Packs {
   packCount: Decimal;
@@ -38,9 +38,8 @@ export function calculateReceiptQty({ packCount, packSize, density }: Packs): Ex
 export function receiveStock(purchase: Purchase): Action {
   return ({ records, now, newId }) => {
     let at = resolveEntryTime('receipt', purchase.day, now);
-    const shortage = findOpenShortage(getStock(records, purchase.itemId), at);
-    if (purchase.coversShortage && shortage) {
-      at = shortage.firstAt - 1;
+    if (purchase.coversShortage) {
+      at = getShortageCoveringTime(getStock(records, purchase.itemId), at);
     }
     return [
       create('entry', newId(), {

@@ -56,3 +56,9 @@ export function findOpenShortage(stock: ItemStock, timestamp: number): OpenShort
   }
   return firstAt === null ? null : { missingQty, firstAt };
 }
+
+/** Returns a timestamp just before the open shortage, or `timestamp` if there is none. */
+export function getShortageCoveringTime(stock: ItemStock, timestamp: number): number {
+  const shortage = findOpenShortage(stock, timestamp);
+  return shortage ? shortage.firstAt - 1 : timestamp;
+}
