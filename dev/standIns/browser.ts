@@ -1,5 +1,5 @@
 import type { Services } from '@/services';
-import { withDocumentsStandIns } from './documents/browser';
+import { addDocumentStandIns } from './documents/browser';
 import { addOfficeStandIns } from './office/browser';
 import { withCloudStandIns } from './cloud/browser';
 import { withTeamStandIns } from './team/browser';
@@ -7,7 +7,7 @@ import { withHardwareStandIns } from './hardware/browser';
 
 export function withStandIns(real: Services): Services {
   return [
-    withDocumentsStandIns,
+    addDocumentStandIns,
     addOfficeStandIns,
     withCloudStandIns,
     withTeamStandIns,

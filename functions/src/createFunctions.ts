@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { region } from '../../deployment.json';
+import { createClientLinkFunctions } from './clientLink/functions';
 import { createDeletionFunctions } from './deletion/functions';
 import { createNotificationFunctions } from './notifications/functions';
 import { createPurchaseFunctions } from './purchases/functions';
@@ -24,5 +25,6 @@ export function createFunctions(app: App, services: ServerServices) {
     ...createDeletionFunctions(server),
     ...createSyncFunctions(server),
     ...createWorkshopFunctions(server),
+    ...createClientLinkFunctions(server),
   };
 }

@@ -1,5 +1,37 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { fromByteArray } from 'base64-js';
 import type { Services } from '@/services';
+import type { MediaStore } from '@/services/documents';
 
-export function withDocumentsStandIns(services: Services): Services {
-  return services;
+const getFilePath = (key: string) => `${DocumentDirectoryPath}/media/${key}`;
+
+/** Keeps media in the app's documents directory. */
+const fileMediaStore: MediaStore = {
+  async put(key, { bytes }) {
+    const filePath = getFilePath(key);
+    await mkdir(filePath.slice(0, filePath.lastIndexOf('/')));
+    await writeFile(filePath, fromByteArray(bytes), 'base64');
+  },
+
+  async getUrl(key) {
+    const filePath = getFilePath(key);
+    return (await exists(filePath)) ? `file://${filePath}` : null;
+  },
+
+  async delete(key) {
+    const filePath = getFilePath(key);
+    if (await exists(filePath)) {
+      await unlink(filePath);
+    }
+  },
+};
+
+export function addDocumentStandIns(services: Services): Services {
+  return { ...services, mediaStore: fileMediaStore };
 }

@@ -22,15 +22,15 @@ import { StatusBadge } from './StatusBadge';
 
 interface Props {
   order: Row<'order'>;
-  /** For a board column, whose heading already names the status. */
-  hideStatus?: boolean;
+  /** Uses the narrow layout, without the status that the column's heading already shows. */
+  isOnBoard?: boolean;
   /** Replaces the default of opening the order. */
   onPress?(): void;
   /** Adds the "Move to" button. */
   onMovePress?(orderId: string): void;
 }
 
-export const OrderCard = memo(({ order, hideStatus, onPress, onMovePress }: Props) => {
+export const OrderCard = memo(({ order, isOnBoard, onPress, onMovePress }: Props) => {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const format = useFormat();
@@ -47,6 +47,11 @@ export const OrderCard = memo(({ order, hideStatus, onPress, onMovePress }: Prop
     [order],
   );
   const openOrder = () => navigation.navigate('Order', { id: order.id });
+  const totalText = seeMoney && lines.length > 0 && (
+    <Text variant="strong" tone={total ? undefined : 'warning'}>
+      {total ? format.formatStoredAmount(total) : t('lines.noPrice')}
+    </Text>
+  );
 
   return (
     <View testID={`order-card-${order.number}`}>
@@ -66,18 +71,17 @@ export const OrderCard = memo(({ order, hideStatus, onPress, onMovePress }: Prop
               </Text>{' '}
               {client?.name ?? t('noClient')}
             </Text>
-            {seeMoney && lines.length > 0 && (
-              <Text variant="strong" tone={total ? undefined : 'warning'}>
-                {total ? format.formatStoredAmount(total) : t('lines.noPrice')}
-              </Text>
-            )}
+            {!isOnBoard && totalText}
           </Stack>
-          <Text variant="small" tone="quiet" numberOfLines={1}>
-            {lines.length > 0 ? lines.map(formatLineTitle).join(', ') : t('lines.none')}
-          </Text>
+          <Stack row gap="sm">
+            <Text variant="small" tone="quiet" grow numberOfLines={1}>
+              {lines.length > 0 ? lines.map(formatLineTitle).join(', ') : t('lines.none')}
+            </Text>
+            {isOnBoard && totalText}
+          </Stack>
         </Stack>
         <Stack row wrap gap="sm" style={onMovePress && styles.footerWithButton}>
-          {!hideStatus && <StatusBadge status={order.status} />}
+          {!isOnBoard && <StatusBadge status={order.status} />}
           <DeadlineLabel order={order} today={today} />
           {hasLoss && <Badge label={t('profit.unprofitable')} tone="danger" />}
         </Stack>

@@ -3,6 +3,7 @@ import { ClipboardX, Pencil } from 'lucide-react-native';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, Screen, Stack } from '@/components/common';
+import { ClientLinkSection } from '@/components/documents/ClientLinkSection';
 import { DocumentsSection } from '@/components/documents/DocumentsSection';
 import { DeleteOrderButton } from '@/components/orders/detail/DeleteOrderButton';
 import { EditOrderSheet } from '@/components/orders/detail/EditOrderSheet';
@@ -14,6 +15,7 @@ import { PrintTimerSection } from '@/components/orders/detail/PrintTimerSection'
 import { ProfitSection } from '@/components/orders/detail/ProfitSection';
 import { StatusHistorySection } from '@/components/orders/detail/StatusHistorySection';
 import { CodesCard } from '@/components/scanner/CodesCard';
+import { OrderStockCard } from '@/components/stock/OrderStockCard';
 import { useRecord } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
 import type { ScreenProps } from '@/navigation/types';
@@ -67,9 +69,11 @@ export default function OrderScreen({ route }: ScreenProps<'Order'>) {
           <OrderLinesSection order={order} />
           {seeMoney && <PaymentsSection order={order} />}
           {seeMoney && <DocumentsSection order={order} />}
+          {seeMoney && <ClientLinkSection order={order} />}
         </Stack>
         <Stack grow={isWide} gap="lg">
           <PrintTimerSection order={order} />
+          <OrderStockCard orderId={order.id} />
           {seeMoney && <ProfitSection order={order} />}
           <CodesCard orderId={order.id} />
           <StatusHistorySection orderId={order.id} />

@@ -34,7 +34,7 @@ export function DragPreview({ orderId, drag }: { orderId: string; drag: BoardDra
       testID="drag-preview"
       style={[styles.preview, { boxShadow }, positionStyle]}
     >
-      <OrderCard order={order} hideStatus />
+      <OrderCard order={order} isOnBoard />
     </Animated.View>
   );
 }

@@ -97,7 +97,7 @@ export const DraggableOrderCard = memo(({ order, drag, isDragged, onMovePress }:
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View collapsable={false} style={[styles.item, isDragged && styles.dragged]}>
-        <OrderCard order={order} hideStatus onPress={handlePress} onMovePress={onMovePress} />
+        <OrderCard order={order} isOnBoard onPress={handlePress} onMovePress={onMovePress} />
       </View>
     </GestureDetector>
   );
