@@ -1,10 +1,6 @@
 import 'intl-pluralrules';
 import 'react-native-get-random-values';
-import { AppRegistry } from 'react-native';
 import { phoneServices } from '@/services/phone';
-import App from './App';
-import { name } from './app.json';
+import { registerApp } from './registerApp';
 
-const services = phoneServices();
-
-AppRegistry.registerComponent(name, () => () => <App services={services} />);
+registerApp(phoneServices());

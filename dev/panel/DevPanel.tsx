@@ -19,7 +19,7 @@ export function DevPanel(handle: DevHandle) {
       <CloudControls {...handle} />
       <TeamControls {...handle} />
       <OfficeControls />
-      <HardwareControls {...handle} />
+      <HardwareControls />
     </details>
   );
 }

@@ -1,9 +1,37 @@
+import type { Records } from '../records/records';
+
 export interface LabelTarget {
   kind: 'item' | 'order';
   id: string;
 }
 
-/** The text in a printed QR label. Labels outlive releases, so this format must stay readable. */
+const OWN_LABEL = /^layerworth:\/\/(stock|orders)\/([\w~-]+)$/i;
+const SPOOLMAN_URI = /^web\+spoolman:([sf])-0*(\d+)$/i;
+const SPOOLMAN_URL = /\/(spool|filament)\/show\/0*(\d+)\/?(?:[?#].*)?$/i;
+
+/** Returns the deep link in a QR label. Printed labels outlive releases: keep it readable. */
 export function formatLabelCode({ kind, id }: LabelTarget): string {
-  return `layerworth://label/${kind}/${id}`;
+  return kind === 'item' ? `layerworth://stock/${id}` : `layerworth://orders/${id}`;
+}
+
+export function parseLabelCode(text: string): LabelTarget | null {
+  const [, section, id] = OWN_LABEL.exec(text) ?? [];
+  if (!section || !id) {
+    return null;
+  }
+  return { kind: section.toLowerCase() === 'stock' ? 'item' : 'order', id };
+}
+
+/** Returns the id of the `label` record that the spool importer writes for this Spoolman label. */
+export function parseSpoolmanCode(text: string): string | null {
+  const [, entity, number] = SPOOLMAN_URI.exec(text) ?? SPOOLMAN_URL.exec(text) ?? [];
+  if (!entity || !number) {
+    return null;
+  }
+  return `spoolman-${entity.charAt(0).toLowerCase()}-${number}`;
+}
+
+/** Returns the item that the `label` record `labelId` points to, if both exist. */
+export function findLabelledItem(records: Records, labelId: string) {
+  return records.get('item', records.get('label', labelId)?.itemId);
 }

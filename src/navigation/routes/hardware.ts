@@ -1,3 +1,5 @@
+import ScannerScreen from '@/screens/scanner/ScannerScreen';
+import SpoolTagScreen from '@/screens/tags/SpoolTagScreen';
 import type { Routes } from '../route';
 
 export type HardwareParams = {
@@ -5,4 +7,19 @@ export type HardwareParams = {
   SpoolTag: { itemId?: string } | undefined;
 };
 
-export const hardwareRoutes: Partial<Routes<HardwareParams>> = {};
+export const hardwareRoutes: Routes<HardwareParams> = {
+  Scanner: {
+    screen: ScannerScreen,
+    path: 'scanner',
+    title: 'navigation:Scanner.title',
+    sections: ['stock', 'orders'],
+    needs: 'camera',
+  },
+  SpoolTag: {
+    screen: SpoolTagScreen,
+    path: 'spool-tag',
+    title: 'tags:title',
+    sections: ['stock'],
+    needs: 'nfc',
+  },
+};

@@ -1,0 +1,8 @@
+// The entry of debug builds, named in MainApplication.kt and AppDelegate.swift.
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import { phoneServices } from '@/services/phone';
+import { registerApp } from '../../registerApp';
+import { withStandIns } from '../standIns/phone';
+
+registerApp(withStandIns(phoneServices()));
