@@ -21,6 +21,7 @@ module.exports = {
   displayName: 'phone',
   rootDir: '../..',
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   // Node's resolution selects the CommonJS build, which saves transpiling every icon.

@@ -12,7 +12,9 @@ export function NfcStatusGate({ nfc, children }: PropsWithChildren<{ nfc: Nfc }>
 
   // Runs again when the user comes back from the system settings.
   useEffect(() => {
-    nfc.getStatus().then(setStatus, () => setStatus('unsupported'));
+    if (isAppActive) {
+      nfc.getStatus().then(setStatus, () => setStatus('unsupported'));
+    }
   }, [nfc, isAppActive]);
 
   if (status === null) {
