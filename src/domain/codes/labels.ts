@@ -5,13 +5,13 @@ export interface LabelTarget {
   id: string;
 }
 
-const OWN_LABEL = /^layerworth:\/\/(stock|orders)\/([\w~-]+)$/i;
+const OWN_LABEL = /^layerworth:\/\/(items|orders)\/([\w~-]+)$/i;
 const SPOOLMAN_URI = /^web\+spoolman:([sf])-0*(\d+)$/i;
 const SPOOLMAN_URL = /\/(spool|filament)\/show\/0*(\d+)\/?(?:[?#].*)?$/i;
 
 /** Returns the deep link in a QR label. Printed labels outlive releases: keep it readable. */
 export function formatLabelCode({ kind, id }: LabelTarget): string {
-  return kind === 'item' ? `layerworth://stock/${id}` : `layerworth://orders/${id}`;
+  return kind === 'item' ? `layerworth://items/${id}` : `layerworth://orders/${id}`;
 }
 
 export function parseLabelCode(text: string): LabelTarget | null {
@@ -19,7 +19,7 @@ export function parseLabelCode(text: string): LabelTarget | null {
   if (!section || !id) {
     return null;
   }
-  return { kind: section.toLowerCase() === 'stock' ? 'item' : 'order', id };
+  return { kind: section.toLowerCase() === 'items' ? 'item' : 'order', id };
 }
 
 /** Returns the id of the `label` record that the spool importer writes for this Spoolman label. */
