@@ -117,8 +117,6 @@ export function buildOrdersCsv(
   const csv = Papa.unparse([header, ...rows], {
     // Excel splits on semicolons wherever the decimal mark is a comma.
     delimiter: decimalMark === ',' ? ';' : ',',
-    // Quoting also keeps a cell whole in a spreadsheet that splits on the other delimiter.
-    quotes: (cell: string) => /[,;\t]/.test(cell),
   });
   return {
     name: `orders-${dayOf(now)}.csv`,
