@@ -79,6 +79,7 @@ export async function readAsciiStl(
   assertByteCount(file.size, READ_LIMITS.streamedBytes);
   const vertexPattern = /vertex\s+([-+.,\d]\S{0,63})\s+(\S{1,64})\s+(\S{1,64})\s/gi;
   const vertices = new TripleBuffer();
+  let completeVertexCount = 0;
   let remainder = '';
   for (let offset = 0; offset < file.size; offset += ASCII_CHUNK_BYTES) {
     await onProgress(offset / file.size);
@@ -93,9 +94,14 @@ export async function readAsciiStl(
       parsedLength = vertexPattern.lastIndex;
     }
     assertTriangleCount(vertices.count / 3);
-    remainder = text.slice(parsedLength).slice(-MAX_VERTEX_LINE_LENGTH);
+    const unparsedText = text.slice(parsedLength);
+    if (/end ?solid/i.test(unparsedText)) {
+      completeVertexCount = vertices.count;
+    }
+    remainder = unparsedText.slice(-MAX_VERTEX_LINE_LENGTH);
   }
-  if (vertices.count % 3 !== 0) {
+  // A truncated mesh would yield a plausible but wrong volume.
+  if (vertices.count !== completeVertexCount || vertices.count % 3 !== 0) {
     throw createDamagedFileError();
   }
   return vertices.getValues();

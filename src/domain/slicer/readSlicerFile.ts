@@ -3,6 +3,7 @@ import { decodeLatin1 } from '../formats/bytes';
 import { scaleProgress, type ProgressListener } from '../formats/progress';
 import { ZipArchive } from '../formats/zipArchive';
 import { measureMesh } from '../mesh/measure';
+import { sumVolumeMm3 } from '../mesh/mesh';
 import { getBinaryTriangleCount, isAsciiStl, readAsciiStl, readBinaryStl } from '../mesh/stl';
 import { Refusal } from '../refusal';
 import { isSl1, readSl1 } from './archives/sl1';
@@ -11,7 +12,7 @@ import { readUnsliced3mf } from './archives/unsliced3mf';
 import { readZippedGcode } from './archives/zippedGcode';
 import { readBinaryGcode } from './gcode/binaryGcode';
 import { readTextGcode } from './gcode/textGcode';
-import { createFilament, type Plate, type SlicerFile } from './slicerFile';
+import { createFilament, listMeshes, type Plate, type SlicerFile } from './slicerFile';
 
 const SIGNATURE_BYTES = 512;
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -24,6 +25,10 @@ function isComplete(plate: Plate): boolean {
 }
 
 function hasContent(plate: Plate): boolean {
+  const meshes = listMeshes(plate);
+  if (meshes.length > 0) {
+    return sumVolumeMm3(meshes) > 0;
+  }
   return plate.seconds !== null || plate.filaments.length > 0;
 }
 
