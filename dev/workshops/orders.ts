@@ -4,7 +4,7 @@ import { materialNeeds } from '@/domain/pricing/jobSize';
 import type { Job } from '@/domain/records/calculationFields';
 import type { Row } from '@/domain/records/kinds';
 import { ORDER_STATUSES } from '@/domain/records/orderFields';
-import { getDeductionId } from '@/domain/stock/orderDeduction';
+import { getDeductionId } from '@/domain/stock/pendingDeductions';
 import { DAY, type WorkshopBuilder } from './builder';
 import { PRODUCTS } from './names';
 

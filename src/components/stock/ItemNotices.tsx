@@ -7,12 +7,14 @@ import { findOpenShortage } from '@/domain/stock/shortages';
 import { useCommit } from '@/hooks/useCommit';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { useAccess } from '@/hooks/useReplica';
 import { PriceMissingBanner } from './PriceMissingBanner';
 
 export function ItemNotices({ item }: { item: Item }) {
   const { t } = useTranslation('stock');
   const format = useFormat();
   const commit = useCommit();
+  const { seeMoney } = useAccess();
   const shortage = useRecords(
     records => findOpenShortage(getStock(records, item.id), Infinity),
     [item.id],
@@ -38,7 +40,9 @@ export function ItemNotices({ item }: { item: Item }) {
           })}
         />
       ) : null}
-      {unpricedReceipt ? <PriceMissingBanner itemId={item.id} /> : null}
+      {seeMoney && unpricedReceipt ? (
+        <PriceMissingBanner key={unpricedReceipt.id} receipt={unpricedReceipt} />
+      ) : null}
     </>
   );
 }

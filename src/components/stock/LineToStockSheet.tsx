@@ -6,7 +6,7 @@ import { showToast } from '@/contexts/overlays';
 import { findLineFinishedGoodId, moveLineToStock } from '@/domain/catalog/production';
 import type { Row } from '@/domain/records/kinds';
 import { listItems } from '@/domain/stock/items';
-import { listPendingLineDeductions } from '@/domain/stock/orderDeduction';
+import { listPendingDeductions } from '@/domain/stock/pendingDeductions';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedgerCommit } from '@/hooks/useLedgerCommit';
 import { useRecords } from '@/hooks/useRecords';
@@ -20,7 +20,9 @@ export function LineToStockSheet({ line, onClose }: { line: Row<'orderLine'>; on
     records => ({
       goods: listItems(records).filter(item => item.category === 'finished'),
       defaultGoodId: findLineFinishedGoodId(records, line),
-      hasPendingDeductions: listPendingLineDeductions(records, line).length > 0,
+      hasPendingDeductions: listPendingDeductions(records, line.orderId).some(
+        deduction => deduction.line.id === line.id && !deduction.reusedEntry,
+      ),
     }),
     [line],
   );

@@ -2,11 +2,8 @@ import { PackageMinus } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common';
 import { showToast } from '@/contexts/overlays';
-import {
-  deductOrderStockManually,
-  isAwaitingDeduction,
-  listPendingDeductions,
-} from '@/domain/stock/orderDeduction';
+import { deductOrderStockManually, isAwaitingDeduction } from '@/domain/stock/orderDeduction';
+import { listPendingDeductions } from '@/domain/stock/pendingDeductions';
 import { useFormat } from '@/hooks/useFormat';
 import { useLedgerCommit } from '@/hooks/useLedgerCommit';
 import { useRecords } from '@/hooks/useRecords';
@@ -20,9 +17,9 @@ export function PendingDeductions({ orderId }: { orderId: string }) {
   const commitEntries = useLedgerCommit();
   const rows = useRecords(
     records =>
-      listPendingDeductions(records, orderId).map(demand =>
-        describeDemand(records, demand, format),
-      ),
+      listPendingDeductions(records, orderId)
+        .filter(deduction => !deduction.reusedEntry)
+        .map(demand => describeDemand(records, demand, format)),
     [orderId, format],
   );
   const isAutomatic = useRecords(records => isAwaitingDeduction(records, orderId), [orderId]);

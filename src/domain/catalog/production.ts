@@ -7,7 +7,8 @@ import { Refusal } from '../refusal';
 import { getStock, sumOtherProductionCosts } from '../stock/getStock';
 import { buildItemFields } from '../stock/items';
 import { calculateJobDemand, isSaleExtra } from '../stock/jobDemand';
-import { createDeduction, listPendingLineDeductions } from '../stock/orderDeduction';
+import { buildDeductionChange } from '../stock/orderDeduction';
+import { listPendingDeductions } from '../stock/pendingDeductions';
 import { getProductionReceiptId, isLineInStock } from '../stock/productionRuns';
 import { getShortageCoveringTime } from '../stock/shortages';
 import { buildModelJob, getModelSource, requireModel, type Model } from './jobs';
@@ -124,9 +125,12 @@ export function moveLineToStock(lineId: string, itemId: string | null): Action {
     }
     const { job, source, cost, orderId } = line;
     const production = { job, source, cost, itemId: goodId, lineId };
+    const deductions = listPendingDeductions(records, orderId).filter(
+      deduction => deduction.line.id === lineId,
+    );
     return [
       create('item', goodId, buildItemFields('finished', { name: line.name })),
-      ...listPendingLineDeductions(records, line).map(deduction => createDeduction(deduction, now)),
+      ...deductions.map(deduction => buildDeductionChange(deduction, now)),
       ...createProduction(productionId, production, { at: now, orderId }),
     ];
   };

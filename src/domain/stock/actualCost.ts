@@ -1,9 +1,9 @@
 import { exact, sumIfKnown, type Exact } from '../numbers/exact';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
-import { filterConsumption, isDeduction, type Entry } from './entry';
+import { filterConsumption, type Entry } from './entry';
 import { getMovement, getStock, sumOtherProductionCosts } from './getStock';
-import { isLineInStock } from './productionRuns';
+import { isUnassigned, listLiveDeductions, listPendingDeductions } from './pendingDeductions';
 
 type OrderLine = Row<'orderLine'>;
 
@@ -12,15 +12,22 @@ export function sumEntryCosts(records: Records, entries: readonly Entry[]): Exac
   return sumIfKnown(entries.map(entry => getMovement(records, entry)?.taken?.cost));
 }
 
-function isUnassigned(records: Records, { lineId }: Entry): boolean {
-  if (lineId === undefined) {
-    return true;
-  }
-  return !records.get('orderLine', lineId) && !isLineInStock(records, lineId);
-}
-
 function isFirstLine(records: Records, line: OrderLine): boolean {
   return records.where('orderLine', 'orderId', line.orderId).every(other => line.id <= other.id);
+}
+
+/** Also true if the line is about to take over the deduction of a removed line. */
+function isLineDeducted(records: Records, line: OrderLine): boolean {
+  const deductions = listLiveDeductions(records, line.orderId);
+  if (deductions.length === 0) {
+    return false;
+  }
+  if (deductions.some(entry => entry.lineId === line.id)) {
+    return true;
+  }
+  return listPendingDeductions(records, line.orderId).some(
+    deduction => deduction.line.id === line.id && deduction.reusedEntry !== undefined,
+  );
 }
 
 /** Entries with no line, or whose line was removed, count on the order's first line. */
@@ -41,11 +48,16 @@ export function calculateActualCost(records: Records, line: OrderLine): Exact | 
     return null;
   }
   const entries = listLineConsumption(records, line);
-  if (entries.length === 0) {
+  const isDeducted = isLineDeducted(records, line);
+  if (entries.length === 0 && !isDeducted) {
     return cost.total === null ? null : exact(cost.total);
   }
-  const recordedCosts = [sumOtherProductionCosts(cost), sumEntryCosts(records, entries)];
-  if (entries.some(entry => entry.lineId === line.id && isDeduction(entry))) {
+  const recordedCosts = [
+    sumOtherProductionCosts(cost),
+    cost.saleExtras ?? 0,
+    sumEntryCosts(records, entries),
+  ];
+  if (isDeducted) {
     return sumIfKnown(recordedCosts);
   }
   // The line has yet to deduct its own stock, so the quoted figures for it still apply.

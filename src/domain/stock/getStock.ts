@@ -1,4 +1,4 @@
-import { sum, sumIfKnown } from '../numbers/exact';
+import { exact, sum, sumIfKnown, type Exact } from '../numbers/exact';
 import type { QuotedCost } from '../records/calculationFields';
 import type { Records } from '../records/records';
 import { moneyPlaces } from '../records/settings';
@@ -12,7 +12,7 @@ import {
 import { replayLedger, type Movement, type ReceiptCost, type Stock } from './replay';
 
 export type ItemStock = Stock<Entry>;
-export type ItemMovement = Movement<Entry>;
+type ItemMovement = Movement<Entry>;
 
 type StocksByItemId = ReadonlyMap<string, ItemStock>;
 
@@ -33,8 +33,9 @@ export function findMovement(stock: ItemStock, entryId: string): ItemMovement | 
 }
 
 /** The production costs in `cost` that the ledger does not record. */
-export function sumOtherProductionCosts(cost: QuotedCost) {
-  return sum([cost.electricity, cost.wear, cost.labor, cost.otherExtras]);
+export function sumOtherProductionCosts(cost: QuotedCost): Exact {
+  const productionExtras = exact(cost.otherExtras).minus(cost.saleExtras ?? 0);
+  return sum([cost.electricity, cost.wear, cost.labor, productionExtras]);
 }
 
 /** Returns null if the frozen cost or the cost of any linked use is unknown. */

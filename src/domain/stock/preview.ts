@@ -15,7 +15,7 @@ export interface OrderCostChange {
   after: Exact | null;
 }
 
-export interface LedgerPreview {
+interface LedgerPreview {
   quantities: { item: Item; before: Exact; after: Exact }[];
   /** Only the shortage that the changes add. */
   shortages: Shortage[];

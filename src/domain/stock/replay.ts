@@ -40,7 +40,7 @@ export interface ReceiptCost {
 }
 
 /** The costs of receipts that store no amount, by entry id. */
-export type DerivedCosts = ReadonlyMap<string, ReceiptCost>;
+type DerivedCosts = ReadonlyMap<string, ReceiptCost>;
 
 /** The replay order: effective time, then creation stamp, then id. */
 export function compareEntries(a: LedgerEntry, b: LedgerEntry): number {
@@ -134,9 +134,4 @@ export function replayLedger<Entry extends LedgerEntry>(
   const lots = queue.open();
   const valueLeft = sumIfKnown(lots.map(lot => valueLeftIn(lot, decimalPlaces)));
   return { lots, qtyLeft, valueLeft, shortage, newestPrice, movements, places: decimalPlaces };
-}
-
-/** What taking `qty` would cost now. Nothing is deducted. */
-export function quoteTaking(stock: Stock<unknown>, qty: Exact): Taking {
-  return new FifoQueue(stock.places, stock.lots).take(qty, stock.newestPrice);
 }

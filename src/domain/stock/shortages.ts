@@ -29,7 +29,7 @@ export function findShortages(
   });
 }
 
-export interface OpenShortage {
+interface OpenShortage {
   missingQty: Exact;
   /** The timestamp of the first use that was short. */
   firstAt: number;

@@ -38,7 +38,7 @@ export function calculateDaysLeft(qty: Exact, dailyUsage: Exact): number | null 
   return dailyUsage.isZero() ? null : qty.over(dailyUsage).round(0).toNumber();
 }
 
-export interface ItemSummary {
+interface ItemSummary {
   qtyLeft: Exact;
   valueLeft: Exact | null;
   averageCost: Exact | null;

@@ -35,6 +35,11 @@ describe('the actual cost', () => {
   test.each([
     ['is the quoted cost until stock is used', [], '14'],
     ['drops the failure allowance once deducted', [deductStock], '13'],
+    [
+      'counts the material once when a line is replaced',
+      [deductStock, removeLine('line'), addOrderLine('second', buildPlaJob('150'))],
+      '3',
+    ],
     ['includes waste', [deductStock, addWaste], '14.8'],
     ['keeps the quoted material while only waste is logged', [addWaste], '14.8'],
     ['returns to the quoted cost on undo', [deductStock, undoOrderDeduction('order')], '14'],

@@ -81,6 +81,28 @@ describe('an order for 150 g of a 1,000 g spool', () => {
       [setQuantity(3), deductManually, setQuantity(1), moveToReady],
       '550',
     ],
+    [
+      'deducts once when its line is removed and added again',
+      [
+        moveToReady,
+        removeLine,
+        addOrderLine('second', buildPlaJob('150')),
+        moveToReady,
+        moveToReady,
+      ],
+      '850',
+    ],
+    [
+      'reuses a removed line’s deduction for one line only',
+      [
+        moveToReady,
+        removeLine,
+        addOrderLine('second', buildPlaJob('150')),
+        addOrderLine('third', buildPlaJob('150')),
+        moveToReady,
+      ],
+      '700',
+    ],
     ['keeps the use of a removed line', [deductManually, removeLine], '850'],
     [
       'returns the use of a removed line on undo',

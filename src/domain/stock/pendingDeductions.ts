@@ -1,0 +1,87 @@
+import { sum } from '../numbers/exact';
+import type { Row } from '../records/kinds';
+import type { Records } from '../records/records';
+import { isDeduction, type Entry } from './entry';
+import { calculateJobDemand, type Demand } from './jobDemand';
+import { isLineInStock } from './productionRuns';
+import { compareEntries } from './replay';
+
+type OrderLine = Row<'orderLine'>;
+
+/** The part of a line's demand for one item that no live deduction covers. */
+export interface PendingDeduction extends Demand {
+  entryId: string;
+  line: OrderLine;
+  /** False if the previous generation was voided without `deductWhenReady`. */
+  isAutomatic: boolean;
+  /** A removed line's deduction of the same item and quantity, which this line takes over. */
+  reusedEntry?: Entry;
+}
+
+/** Devices derive the same id, and a create is a no-op if it exists, so each applies once. */
+export function getDeductionId(lineId: string, itemId: string, generation: number): string {
+  return `${lineId}~${itemId}~${generation}`;
+}
+
+function listGenerations(records: Records, lineId: string, itemId: string): Entry[] {
+  const entries: Entry[] = [];
+  let entry = records.get('entry', getDeductionId(lineId, itemId, 0));
+  while (entry) {
+    entries.push(entry);
+    entry = records.get('entry', getDeductionId(lineId, itemId, entries.length));
+  }
+  return entries;
+}
+
+export function listLiveDeductions(records: Records, orderId: string): Entry[] {
+  return records
+    .where('entry', 'orderId', orderId)
+    .filter(entry => isDeduction(entry) && !entry.voided);
+}
+
+function listPendingLineDeductions(records: Records, line: OrderLine): PendingDeduction[] {
+  const liveDeductions = listLiveDeductions(records, line.orderId);
+  return calculateJobDemand(line.job)
+    .map(({ itemId, qty }) => {
+      const deductedQuantities = liveDeductions
+        .filter(entry => entry.lineId === line.id && entry.itemId === itemId)
+        .map(entry => entry.plannedQty ?? entry.qty);
+      const generations = listGenerations(records, line.id, itemId);
+      const latest = generations.at(-1);
+      return {
+        entryId: getDeductionId(line.id, itemId, generations.length),
+        line,
+        itemId,
+        qty: qty.minus(sum(deductedQuantities)),
+        isAutomatic: !latest?.voided || latest.deductWhenReady === true,
+      };
+    })
+    .filter(({ qty }) => qty.isPositive());
+}
+
+/** Whether an order's `entry` belongs to no line, nor to finished goods made from a removed one. */
+export function isUnassigned(records: Records, entry: Entry): boolean {
+  if (entry.lineId === undefined) {
+    return true;
+  }
+  return !records.get('orderLine', entry.lineId) && !isLineInStock(records, entry.lineId);
+}
+
+export function listPendingDeductions(records: Records, orderId: string): PendingDeduction[] {
+  const deductions = records
+    .where('orderLine', 'orderId', orderId)
+    .flatMap(line => listPendingLineDeductions(records, line))
+    .sort((a, b) => (a.entryId < b.entryId ? -1 : 1));
+
+  // A line is repriced by removing it and adding it again, which must not deduct a second time.
+  let unassignedEntries = listLiveDeductions(records, orderId)
+    .filter(entry => isUnassigned(records, entry))
+    .sort(compareEntries);
+  return deductions.map(deduction => {
+    const reusedEntry = unassignedEntries.find(
+      entry => entry.itemId === deduction.itemId && entry.plannedQty === deduction.qty.toDecimal(),
+    );
+    unassignedEntries = unassignedEntries.filter(entry => entry !== reusedEntry);
+    return { ...deduction, reusedEntry };
+  });
+}
