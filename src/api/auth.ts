@@ -15,7 +15,7 @@ import type { FirebaseClient } from './firebaseClient';
 
 const POPUP_CANCELLATION_CODES = ['auth/popup-closed-by-user', 'auth/cancelled-popup-request'];
 
-export function requireUser({ auth }: FirebaseClient): User {
+function requireUser({ auth }: FirebaseClient): User {
   if (!auth.currentUser) {
     throw new Error('No user is signed in');
   }

@@ -30,7 +30,5 @@ export function createCloud(siteUrl: string, loadApi: () => Promise<FirebaseApi>
     sendPasswordReset: email => runWithApi(api => api.sendPasswordReset(email)),
     reloadUser: () => runWithApi(api => api.reloadUser()),
     signOut: () => runWithApi(api => api.signOut()),
-    saveDevice: (deviceId, fields) => runWithApi(api => api.saveDevice(deviceId, fields)),
-    deleteDevice: deviceId => runWithApi(api => api.deleteDevice(deviceId)),
   };
 }

@@ -1,22 +1,8 @@
-import {
-  deleteDoc,
-  disableNetwork,
-  doc,
-  enableNetwork,
-  onSnapshot,
-  setDoc,
-} from 'firebase/firestore';
+import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
 import type { Pulse } from '@/domain/sync/protocol';
-import { requireUser } from './auth';
 import type { FirebaseClient } from './firebaseClient';
 
-export function createFirestoreApi(client: FirebaseClient) {
-  const { firestore } = client;
-
-  function getDeviceRef(deviceId: string) {
-    return doc(firestore, 'users', requireUser(client).uid, 'devices', deviceId);
-  }
-
+export function createFirestoreApi({ firestore }: FirebaseClient) {
   return {
     watchPulse(workshopId: string, onPulse: (pulse: Pulse) => void, onError: () => void) {
       return onSnapshot(doc(firestore, 'workshops', workshopId, 'sync', 'pulse'), {
@@ -36,8 +22,5 @@ export function createFirestoreApi(client: FirebaseClient) {
       await disableNetwork(firestore);
       await enableNetwork(firestore);
     },
-    saveDevice: (deviceId: string, fields: Record<string, unknown>) =>
-      setDoc(getDeviceRef(deviceId), fields, { merge: true }),
-    deleteDevice: (deviceId: string) => deleteDoc(getDeviceRef(deviceId)),
   };
 }

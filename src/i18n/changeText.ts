@@ -30,6 +30,9 @@ const DERIVED_FIELDS = [
   'placedAt',
 ];
 const STATUS_FIELDS = ['status', 'from', 'to'];
+const ENUM_FIELDS = ['category', 'kind', 'mode', 'state', 'type'];
+const AMOUNT_FIELD_PATTERN =
+  /^(amount|paid|shipping|upkeepPerHour)$|^feePer|(Amount|Cost|Price|Rate)$/;
 
 function isReferenceField(field: string): boolean {
   return field.endsWith('Id') && field !== 'taxId';
@@ -54,14 +57,44 @@ function getRecordName(records: Records, fields: Record<string, unknown> | undef
   return getRecordName(records, findRow(records, fields.itemId ?? fields.orderId));
 }
 
+function convertToSentenceCase(camelCase: string): string {
+  const words = camelCase.replace(
+    /([a-z])([A-Z])/g,
+    (_match, last, first) => `${last} ${first.toLowerCase()}`,
+  );
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
 /** A field with no translation is spelled out, e.g. `discountPct` as "Discount". */
 function formatFieldLabel(field: string): string {
-  const words = field
-    .replace(/(Id|Pct)$/, '')
-    .replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
-  return t(`sync:fields.${field}`, {
-    defaultValue: words.charAt(0).toUpperCase() + words.slice(1),
-  });
+  const defaultValue = convertToSentenceCase(field.replace(/(Id|Pct)$/, ''));
+  return t(`sync:fields.${field}`, { defaultValue });
+}
+
+function formatScalar({ records, format }: TextContext, field: string, value: string): string {
+  if (isReferenceField(field)) {
+    return getRecordName(records, findRow(records, value));
+  }
+  if (STATUS_FIELDS.includes(field)) {
+    return t(`orders:status.${value}`, { defaultValue: value });
+  }
+  if (ENUM_FIELDS.includes(field)) {
+    return convertToSentenceCase(value);
+  }
+  // A change that was refused as invalid can hold any text in a numeric field.
+  if (!/^\d{1,15}(\.\d+)?$/.test(value)) {
+    return value;
+  }
+  if (/^at$|At$/.test(field)) {
+    return format.date(Number(value), 'dateTime');
+  }
+  if (AMOUNT_FIELD_PATTERN.test(field)) {
+    return format.rate(value);
+  }
+  if (/^pct$|Pct$/.test(field)) {
+    return format.percent(value, 4);
+  }
+  return field === 'seconds' ? format.duration(value) : value;
 }
 
 function formatValue(context: TextContext, field: string, value: unknown): string {
@@ -75,19 +108,7 @@ function formatValue(context: TextContext, field: string, value: unknown): strin
     const entries = Object.entries(value).filter(([, innerValue]) => innerValue !== null);
     return entries.map(([key, innerValue]) => formatValue(context, key, innerValue)).join(', ');
   }
-  if (isReferenceField(field)) {
-    return getRecordName(context.records, findRow(context.records, value));
-  }
-  if (typeof value === 'number' && /^at$|At$/.test(field)) {
-    return context.format.date(value, 'dateTime');
-  }
-  if (STATUS_FIELDS.includes(field)) {
-    return t(`orders:status.${value}`, { defaultValue: String(value) });
-  }
-  if (field === 'seconds') {
-    return context.format.duration(String(value));
-  }
-  return /^pct$|Pct$/.test(field) ? `${value}%` : String(value);
+  return formatScalar(context, field, String(value));
 }
 
 /** Describes `change` for the sync page. Works for any kind in the record table. */

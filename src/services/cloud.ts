@@ -16,9 +16,6 @@ export interface Cloud extends AccountServer {
   sendPasswordReset(email: string): Promise<void>;
   /** Fetches the user's profile and a new ID token. */
   reloadUser(): Promise<void>;
-  /** Merges `fields` into `users/{uid}/devices/{deviceId}`. Stays pending while offline. */
-  saveDevice(deviceId: string, fields: Record<string, unknown>): Promise<void>;
-  deleteDevice(deviceId: string): Promise<void>;
 }
 
 export interface Network {

@@ -1,3 +1,4 @@
+import { Eye, EyeOff } from 'lucide-react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { showToast } from '@/contexts/overlays';
 import { useCloud } from '@/hooks/useAccount';
 import { useBusy } from '@/hooks/useBusy';
 import { errorText } from '@/i18n/errorText';
-import { Banner, Button, Stack } from '../common';
+import { Banner, Button, IconButton, Stack } from '../common';
 import { FormText } from '../form';
 import { EmailField } from './EmailField';
 import { PasswordResetSheet } from './PasswordResetSheet';
@@ -61,36 +62,27 @@ export function PasswordForm({ mode }: { mode: SignInMode }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <Stack gap="none">
-        <FormText
-          control={form.control}
-          name="password"
-          label={t('signIn.password')}
-          hint={isSignUp ? t('signIn.passwordHint', { count: MIN_PASSWORD_LENGTH }) : undefined}
-          required
-          check={isSignUp ? validateNewPassword : undefined}
-          secureTextEntry={!isPasswordVisible}
-          autoComplete={isSignUp ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="go"
-          onSubmitEditing={submitForm}
-        />
-        <Stack row wrap gap="none" justify="space-between">
-          <Button
-            variant="plain"
+      <FormText
+        control={form.control}
+        name="password"
+        label={t('signIn.password')}
+        hint={isSignUp ? t('signIn.passwordHint', { count: MIN_PASSWORD_LENGTH }) : undefined}
+        required
+        check={isSignUp ? validateNewPassword : undefined}
+        secureTextEntry={!isPasswordVisible}
+        autoComplete={isSignUp ? 'new-password' : 'current-password'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+        end={
+          <IconButton
+            icon={isPasswordVisible ? EyeOff : Eye}
             label={t(isPasswordVisible ? 'signIn.hidePassword' : 'signIn.showPassword')}
             onPress={() => setPasswordVisible(!isPasswordVisible)}
           />
-          {!isSignUp && (
-            <Button
-              variant="plain"
-              label={t('signIn.forgotPassword')}
-              onPress={() => setResetOpen(true)}
-            />
-          )}
-        </Stack>
-      </Stack>
+        }
+      />
       {failure?.mode === mode && <Banner tone="danger" message={failure.message} />}
       <Button
         variant="primary"
@@ -98,6 +90,13 @@ export function PasswordForm({ mode }: { mode: SignInMode }) {
         disabled={isSubmitting}
         onPress={submitForm}
       />
+      {!isSignUp && (
+        <Button
+          variant="plain"
+          label={t('signIn.forgotPassword')}
+          onPress={() => setResetOpen(true)}
+        />
+      )}
       {isResetOpen && (
         <PasswordResetSheet
           initialEmail={form.getValues('email')}

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { name, note } from '@/domain/records/field';
 import { size, space, usePalette } from '@/theme';
@@ -10,6 +10,8 @@ export interface TextFieldProps extends FrameProps, Omit<TextInputProps, 'onChan
   onChange(text: string): void;
   /** A unit, shown after the text. */
   suffix?: string;
+  /** A control inside the field, after the text. */
+  end?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -19,6 +21,7 @@ export function TextField({
   error,
   grow,
   suffix,
+  end,
   onChange,
   ...input
 }: TextFieldProps) {
@@ -49,6 +52,7 @@ export function TextField({
             {suffix}
           </Text>
         ) : null}
+        {end ? <View style={styles.end}>{end}</View> : null}
       </View>
     </FieldFrame>
   );
@@ -66,5 +70,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  end: { marginRight: -space.sm },
   multiline: { minHeight: 88, paddingVertical: space.md, textAlignVertical: 'top' },
 });

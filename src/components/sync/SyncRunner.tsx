@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/contexts/appContext';
 import { useAccount, useAccountManager } from '@/hooks/useAccount';
 import { AccountNoticeSheet } from '../account/AccountNoticeSheet';
+import { useLocalRecordsToast } from '../account/useLocalRecordsToast';
 import { useSyncNoticeToasts } from './useSyncNoticeToasts';
 
 /** Connects sync to the device's connectivity and lifecycle, and announces its notices. */
@@ -11,6 +12,7 @@ export function SyncRunner() {
   const { network } = useServices();
   const { notice } = useAccount();
   useSyncNoticeToasts();
+  useLocalRecordsToast();
 
   useEffect(() => {
     return network.watchConnection(isConnected => {

@@ -25,6 +25,7 @@ export class AccountManager {
   readonly state: StoreApi<AccountState>;
   readonly sync: SyncController;
   private readonly serverTasks = soleWriter();
+  private isSigningOut = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -97,15 +98,19 @@ export class AccountManager {
   async signOut({ erase }: { erase?: 'synced' | 'all' } = {}): Promise<void> {
     const { workshops } = this.store;
     const { user, memberships } = this.state.getState();
-    await closeForeignWorkshop(workshops, undefined);
+    this.isSigningOut = true;
+    try {
+      await this.server?.signOut();
+      await this.handleUser(null);
+    } finally {
+      this.isSigningOut = false;
+    }
     if (user && erase === 'synced') {
       await eraseSyncedWorkshops(workshops, user.uid, memberships ?? []);
     }
     if (user && erase === 'all') {
       await eraseAllWorkshops(workshops, user.uid);
     }
-    await this.server?.signOut();
-    await this.handleUser(null);
   }
 
   dismissNotice(): Promise<void> {
@@ -127,8 +132,8 @@ export class AccountManager {
       await Promise.all([this.updateCache({ user }), closeForeignWorkshop(workshops, user?.uid)]);
       return;
     }
-    // `signOut` closes the workshop first, so an open one means that the server ended the session.
-    const hasSessionEnded = user === null && Boolean(getActiveSlot(workshops)?.account);
+    const isAccountWorkshopOpen = Boolean(getActiveSlot(workshops)?.account);
+    const hasSessionEnded = user === null && !this.isSigningOut && isAccountWorkshopOpen;
     const notice = hasSessionEnded ? ({ type: 'sessionEnded' } as const) : null;
     await Promise.all([
       this.updateCache({ user, memberships: null, notice }),

@@ -3,7 +3,14 @@ import { PROTOCOL } from '@/domain/sync/protocol';
 import { freshLink, putState } from '../replicaState';
 import type { Slot, Workshops } from '../workshops';
 import type { UserSession } from './accountServer';
-import { addEmptySlot, findLocalSlot, listUserSlots, loadReplica, openSlot } from './slots';
+import {
+  addEmptySlot,
+  findLocalSlot,
+  getActiveSlot,
+  listUserSlots,
+  loadReplica,
+  openSlot,
+} from './slots';
 
 export interface AccountContext {
   workshops: Workshops;
@@ -34,13 +41,16 @@ async function claimLocalSlot(
   return claimedSlot;
 }
 
-/** Links the open, claimed workshop for its first upload. Does nothing if it is already linked. */
-export function linkForUpload(
+/** Links the open workshop for its first upload, if it is claimed for `workshopId` and not yet linked. */
+export async function linkForUpload(
   { workshops, userId }: AccountContext,
   { workshopId, access, plan }: Membership,
 ): Promise<void> {
+  if (getActiveSlot(workshops)?.account?.workshopId !== workshopId) {
+    return;
+  }
   const link = freshLink({ userId, workshopId, access }, 'upload');
-  return workshops.replica.transact(state =>
+  await workshops.replica.transact(state =>
     state.link ? [] : [putState({ ...state, plan, link })],
   );
 }

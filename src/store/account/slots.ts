@@ -1,6 +1,6 @@
 import { settingsOf } from '@/domain/records/settings';
 import type { Replica } from '../replica';
-import { emptyWorkshop, type Slot, type Workshops } from '../workshops';
+import { emptyWorkshop, type NewWorkshop, type Slot, type Workshops } from '../workshops';
 
 export function getActiveSlot(workshops: Workshops): Slot | undefined {
   const { slots, activeId } = workshops.current.getState();
@@ -25,10 +25,7 @@ export function openSlot(workshops: Workshops, slot: Slot): Promise<void> {
 }
 
 /** Adds and opens an empty workshop. If another tab added one for the same account first, opens that. */
-export async function addEmptySlot(
-  workshops: Workshops,
-  workshop: Parameters<Workshops['add']>[0],
-): Promise<void> {
+export async function addEmptySlot(workshops: Workshops, workshop: NewWorkshop): Promise<void> {
   await workshops.add(workshop);
   const addedId = workshops.current.getState().activeId;
   await workshops.rearrange(index => {
