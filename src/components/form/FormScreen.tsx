@@ -1,9 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, type PropsWithChildren } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../common';
-import { confirmDiscard, submitter, type SavingForm } from './formSaving';
+import { submitter, type SavingForm } from './formSaving';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface Props<Values extends FieldValues> extends SavingForm<Values> {
   /** Replaces the default of navigating back after a save. */
@@ -19,14 +20,9 @@ export function FormScreen<Values extends FieldValues>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: saving.form.control });
-  const isSaved = useRef(false);
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) {
-      navigation.dispatch(data.action);
-    }
-  });
+  const markSaved = useDiscardGuard(isDirty);
   const submitForm = submitter(saving, () => {
-    isSaved.current = true;
+    markSaved();
     if (onSaved) {
       onSaved();
     } else {

@@ -2,6 +2,7 @@ import { Check } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, Text } from '@/components/common';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import type { LoadedFile } from '@/contexts/modelFile';
 import { confirmImport } from '@/domain/slicer/confirmImport';
 import { isDiameterAssumed } from '@/domain/slicer/quantity';
@@ -26,6 +27,7 @@ export function ImportForm({ file, draftId }: { file: LoadedFile; draftId: strin
   const openTab = useOpenTab();
   const { summary, preview, ...form } = useImportForm(file, draftId);
   const [invalidFieldCount, setInvalidFieldCount] = useState(0);
+  const markSaved = useDiscardGuard(form.hasTypedValues);
   const meshes = listMeshes(summary);
   const isMesh = meshes.length > 0;
 
@@ -37,6 +39,7 @@ export function ImportForm({ file, draftId }: { file: LoadedFile; draftId: strin
     // The draft may have been deleted on another device in the meantime.
     const targetId = replica.records.get('draft', draftId)?.id ?? replica.newId();
     if (await commit(confirmImport(targetId, file.name, preview))) {
+      markSaved();
       openTab('Calculator', { draftId: targetId });
     }
   }

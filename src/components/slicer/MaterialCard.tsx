@@ -32,36 +32,29 @@ export function MaterialCard({
   const hint = useQuantityHint(line);
   const { category, unit } = TECH_MATERIALS[tech];
   const { slot, type, profileName, color } = line.filament;
-  const title = type ?? profileName;
   const formatLabel = (label: string) => (showSlot ? t('slotLabel', { label, slot }) : label);
 
   return (
     <Card>
-      {title !== null && (
-        <Stack row>
-          <Swatch color={color} size={28} />
-          <Stack gap="none" grow>
-            <Text variant="strong" numberOfLines={1}>
-              {title}
+      <Stack row>
+        <Swatch color={color} size={32} />
+        <Stack gap="xs" grow>
+          <Stack gap="none">
+            <Text variant="strong" numberOfLines={2}>
+              {type ?? t(`unknownType.${category}`)}
             </Text>
-            {profileName !== null && profileName !== title && (
-              <Text variant="small" tone="quiet" numberOfLines={1}>
+            {profileName !== null && (
+              <Text variant="small" tone="quiet" numberOfLines={2}>
                 {profileName}
               </Text>
             )}
           </Stack>
-          {line.itemId === null && <Badge tone="warning" label={t('unmatched')} />}
+          {line.itemId === null && (
+            <Stack row>
+              <Badge tone="warning" label={t('unmatched')} />
+            </Stack>
+          )}
         </Stack>
-      )}
-      <Stack row align="flex-start">
-        <ItemSelect
-          grow
-          label={formatLabel(t('material'))}
-          categories={[category]}
-          value={line.itemId}
-          onChange={onItemChange}
-          suggested={{ name: profileName ?? type, type, color }}
-        />
         <View style={styles.quantity}>
           <NumberField
             label={formatLabel(t(`quantity.${unit}`))}
@@ -72,6 +65,13 @@ export function MaterialCard({
           />
         </View>
       </Stack>
+      <ItemSelect
+        label={formatLabel(t('material'))}
+        categories={[category]}
+        value={line.itemId}
+        onChange={onItemChange}
+        suggested={{ name: profileName ?? type, type, color }}
+      />
       {hint !== null && (
         <Stack row align="flex-start">
           <Text variant="small" tone="quiet" grow>
@@ -84,4 +84,4 @@ export function MaterialCard({
   );
 }
 
-const styles = StyleSheet.create({ quantity: { width: '36%' } });
+const styles = StyleSheet.create({ quantity: { width: '40%' } });

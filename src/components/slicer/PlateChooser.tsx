@@ -18,7 +18,7 @@ export function PlateChooser({ plates, plateIndex, onChange }: Props) {
     <ChipRow label={t('plates.label')}>
       <Chip
         role="radio"
-        label={t('plates.all', { total: plates.length })}
+        label={t('plates.all')}
         selected={plateIndex === null}
         onPress={() => onChange(null)}
       />

@@ -38,6 +38,7 @@ export function useImportForm(
   return {
     summary,
     preview,
+    hasTypedValues: edits.seconds !== undefined || preview.lines.some(line => line.isEdited),
     setTech(selectedTech: Tech) {
       if (selectedTech !== tech) {
         setTech(selectedTech);

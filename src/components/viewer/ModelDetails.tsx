@@ -33,7 +33,14 @@ export function ModelDetails({ file, summary, onSend }: Props) {
 
   const meshes = listMeshes(summary);
   const [x, y, z] = getSize(mergeBounds(meshes)).map(length => format.number(length, 1));
-  const volume = format.number(sumVolumeMm3(meshes) * CM3_PER_MM3);
+  const volumeMm3 = sumVolumeMm3(meshes);
+  const volumeCm3 = volumeMm3 * CM3_PER_MM3;
+  const volumeText =
+    volumeCm3 < 1
+      ? t('mm3', { value: format.number(volumeMm3) })
+      : t('cm3', { value: format.number(volumeCm3) });
+  // Bounds across several plates would include the gaps between them.
+  const isSinglePlate = file.plateIndex !== null || file.content.plates.length === 1;
   const options: QuantityOptions = {
     tech: 'fdm',
     infillPct: file.infillPct === null || isInfillInvalid ? null : Number(file.infillPct),
@@ -63,8 +70,10 @@ export function ModelDetails({ file, summary, onSend }: Props) {
         onChange={plateIndex => updateLoadedFile({ plateIndex })}
       />
       <Stack gap="sm">
-        <FigureRow label={t('size')} value={t('sizeValue', { x, y, z })} testID="model-size" />
-        <FigureRow label={t('volume')} value={t('volumeValue', { volume })} testID="model-volume" />
+        {isSinglePlate && (
+          <FigureRow label={t('size')} value={t('sizeValue', { x, y, z })} testID="model-size" />
+        )}
+        <FigureRow label={t('volume')} value={volumeText} testID="model-volume" />
       </Stack>
       <MeshWarnings meshes={meshes} />
       <Stack row gap="xl" align="flex-start">

@@ -9,6 +9,8 @@ import type { Filament } from './slicerFile';
 import { calculateFilamentVolumeCm3, CM3_PER_MM3 } from './units';
 
 const DECIMAL_PLACES = 2;
+/** Keeps a tiny amount from being rounded to zero. */
+const MIN_QTY = 0.01;
 
 export interface QuantityOptions {
   tech: Tech;
@@ -46,7 +48,7 @@ function createQuantity(value: number, source: QuantitySource): Quantity {
   if (value > RULES.g.max) {
     return { qty: null, source: { kind: 'missing' } };
   }
-  return { qty: exact(value).toDecimal(DECIMAL_PLACES), source };
+  return { qty: exact(Math.max(value, MIN_QTY)).toDecimal(DECIMAL_PLACES), source };
 }
 
 function estimateMeshQuantity(

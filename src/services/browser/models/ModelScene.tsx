@@ -32,7 +32,7 @@ export default function ModelScene({ buffers, options, onError }: ModelCanvasPro
   return (
     <Canvas flat frameloop="demand" camera={CAMERA}>
       <color attach="background" args={[colors.background]} />
-      <ambientLight intensity={1} />
+      <ambientLight intensity={0.7} />
       <OrbitCamera zoom={zoom} resetCount={resetCount} />
       <gridHelper
         args={[GRID.size, GRID.divisionCount, colors.grid, colors.grid]}

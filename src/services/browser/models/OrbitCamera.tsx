@@ -11,7 +11,7 @@ const FIT_MARGIN = 1.1;
 const FIT_DISTANCE = FIT_MARGIN / Math.sin(MathUtils.degToRad(FIELD_OF_VIEW_DEGREES / 2));
 const INITIAL_POSITION = new Vector3(0.6, 0.6, 1).setLength(FIT_DISTANCE);
 /** Relative to the camera, so that every side of the model is lit when it is viewed. */
-const LIGHT_DIRECTION = new Vector3(-0.4, 0.8, 0.7);
+const LIGHT_DIRECTION = new Vector3(-0.6, 0.7, 0.6);
 
 /** Orbits a model that is centered on the origin and has a radius of 1. */
 export function OrbitCamera({ zoom, resetCount }: Pick<SceneOptions, 'zoom' | 'resetCount'>) {
@@ -39,5 +39,5 @@ export function OrbitCamera({ zoom, resetCount }: Pick<SceneOptions, 'zoom' | 'r
     light.current?.position.copy(LIGHT_DIRECTION).applyQuaternion(camera.quaternion);
   });
 
-  return <directionalLight ref={light} intensity={2.3} />;
+  return <directionalLight ref={light} intensity={2.7} />;
 }
