@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { HardwareWatchers } from '@/components/hardware/HardwareWatchers';
 import { NotificationWatcher } from '@/components/notifications/NotificationWatcher';
+import { SubscriptionWatcher } from '@/components/plans/SubscriptionWatcher';
 import { CrashNotice } from '@/components/shell/CrashNotice';
 import { FullPage } from '@/components/shell/FullPage';
 import { OverlayLayer } from '@/components/shell/OverlayLayer';
@@ -45,6 +46,7 @@ function OpenApp() {
                   <SyncRunner />
                   <IncomingFileWatcher />
                   <NotificationWatcher />
+                  <SubscriptionWatcher />
                   <HardwareWatchers />
                 </RootNavigator>
               </AccountProvider>

@@ -17,7 +17,7 @@ export function DevPanel(handle: DevHandle) {
         <button onClick={handle.wipe}>Empty workshop</button>
       </fieldset>
       <CloudControls {...handle} />
-      <TeamControls {...handle} />
+      <TeamControls />
       <OfficeControls />
       <HardwareControls />
     </details>

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { LIST_WORKSHOPS } from '@/domain/server/syncCallables';
 import { DELETE_WORKSHOP, REDEEM_PURCHASE } from '@/domain/server/teamCallables';
 import { createUser, createWorkshop } from '../../dev/server/fixtures';
+import { renewSubscriptions } from '../../functions/src/purchases/purchases';
 import { callFunction } from '../support/emulators';
-import { createReceipt } from '../support/localServer';
+import { createLocalServer, createReceipt } from '../support/localServer';
 
 function redeemPurchase(user, receipt) {
   return callFunction(user, REDEEM_PURCHASE, { receipt });
@@ -72,4 +73,17 @@ test('deleting a workshop releases its subscription', async () => {
   const { workshopId } = await readOwnedWorkshop(user);
   await callFunction(user, DELETE_WORKSHOP, { workshopId });
   expect(await redeemPurchase(user, receipt)).toEqual({ plan: 'webTeam' });
+});
+
+test('renewSubscriptions extends a plan that the store has renewed', async () => {
+  const user = await createUser();
+  // A distant expiry keeps the purchases of other tests out of the renewal window.
+  const purchase = { purchaseId: randomUUID(), plan: 'pro', expiresAt: Date.UTC(2100, 0) };
+  const renewedPurchase = { ...purchase, expiresAt: Date.UTC(2100, 1) };
+  await redeemPurchase(user, createReceipt(purchase));
+
+  const receiptVerifier = { verifyReceipt: async () => renewedPurchase };
+  await renewSubscriptions(createLocalServer({ receiptVerifier }), purchase.expiresAt);
+
+  expect((await readOwnedWorkshop(user)).planUntil).toBe(renewedPurchase.expiresAt);
 });

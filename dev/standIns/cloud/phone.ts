@@ -4,7 +4,7 @@ import type { Services } from '@/services';
 import { getPort, HOST } from '../../run/ports';
 
 // An Android emulator reaches the development machine's loopback at 10.0.2.2.
-const EMULATOR_HOST = Platform.OS === 'android' ? '10.0.2.2' : HOST;
+export const EMULATOR_HOST = Platform.OS === 'android' ? '10.0.2.2' : HOST;
 
 async function loadEmulatorApi() {
   const { createPhoneClient } = await import('@/services/phone/cloud/firebase');

@@ -5,6 +5,9 @@ import { useBusy } from '@/hooks/useBusy';
 import { useReplicaValue } from '@/hooks/useReplica';
 import type { AccountUser } from '@/store/account/accountServer';
 import { Banner, Loading } from '../common';
+import { LinkedSignInMethods } from '../signIn/LinkedSignInMethods';
+import { LeaveOrDeleteSection } from '../team/LeaveOrDeleteSection';
+import { PendingInvitations } from '../team/PendingInvitations';
 import { AccountOverview } from './AccountOverview';
 import { LocalRecordsCard } from './LocalRecordsCard';
 import { SignOutButton } from './SignOutButton';
@@ -34,11 +37,14 @@ export function SignedInAccount({ user }: { user: AccountUser }) {
           action={{ label: t('common:retry'), onPress: retryRefresh }}
         />
       )}
+      <PendingInvitations />
       <AccountOverview user={user} needsWebPlan={needsWebPlan} />
       {user.email !== null && !user.emailVerified && <VerifyEmailCard email={user.email} />}
       {memberships && <WorkshopList userId={user.uid} memberships={memberships} />}
       {isLinked && <LocalRecordsCard />}
+      {(user.email === null || user.emailVerified) && <LinkedSignInMethods user={user} />}
       <SignOutButton userId={user.uid} />
+      <LeaveOrDeleteSection />
       {isLoading && <Loading />}
     </>
   );

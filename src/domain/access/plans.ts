@@ -1,6 +1,7 @@
 export const PLAN_IDS = ['lite', 'basic', 'pro', 'webPlus', 'webTeam'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
-export type Limit = 'templates' | 'activeOrders' | 'machinesPerType';
+export const LIMITS = ['templates', 'activeOrders', 'machinesPerType'] as const;
+export type Limit = (typeof LIMITS)[number];
 
 interface Plan extends Record<Limit, number> {
   /** Whether documents carry the "Made with Layerworth" line. */

@@ -1,5 +1,6 @@
 import { remove, update } from '../records/change';
 import type { Meta, Row } from '../records/kinds';
+import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { admitMember, liveRow, type Admitted } from '../sync/admit';
 import type { WorkshopReader } from '../sync/database';
@@ -10,6 +11,22 @@ import {
   readRoleAccess,
   type TeamContext,
 } from './permissions';
+
+export function getMemberName({ name, email }: Row<'member'>): string {
+  return name === '' ? email : name;
+}
+
+/** Returns the owner, the other active members, then the invitations, each group by name. */
+export function listMembers(records: Records): Row<'member'>[] {
+  const members = [...records.all('member')].sort((first, second) =>
+    getMemberName(first).localeCompare(getMemberName(second)),
+  );
+  return [
+    ...members.filter(({ roleId }) => roleId === 'owner'),
+    ...members.filter(({ roleId, status }) => roleId !== 'owner' && status === 'active'),
+    ...members.filter(({ status }) => status === 'invited'),
+  ];
+}
 
 /** Returns the active members and the pending invitations. */
 export async function readCurrentMembers(reader: WorkshopReader): Promise<Row<'member'>[]> {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PasswordForm, type SignInMode } from '@/components/account/PasswordForm';
 import { Screen, Segmented, Stack, Text } from '@/components/common';
 import { Logo } from '@/components/shell/Logo';
+import { AlternativeSignInMethods } from '@/components/signIn/AlternativeSignInMethods';
 import { useAccount, useCloud } from '@/hooks/useAccount';
 import { space } from '@/theme';
 
@@ -47,6 +48,7 @@ export default function SignInScreen() {
           onChange={setMode}
         />
         <PasswordForm mode={mode} />
+        <AlternativeSignInMethods />
       </Stack>
     </Screen>
   );
