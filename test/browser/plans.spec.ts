@@ -22,6 +22,7 @@ test('a form over the limit keeps its values through sign-in and upgrade', async
   await button(page, 'Add a machine').click();
   await button(page, 'Mine is not listed').click();
   await field(page, 'Name').fill('Second printer');
+  await field(page, 'Purchase cost').fill('400');
   await field(page, 'Average power').fill('120');
   await button(page, 'Save').click();
 

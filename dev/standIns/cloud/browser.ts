@@ -2,7 +2,7 @@ import { createCloud } from '@/api/createCloud';
 import type { Services } from '@/services';
 import { HOST } from '../../run/ports';
 
-const BROWSER_PORT_OFFSET = Number(import.meta.env.PORT_OFFSET ?? 0);
+export const BROWSER_PORT_OFFSET = Number(import.meta.env.PORT_OFFSET ?? 0);
 
 async function loadEmulatorApi() {
   const [{ createBrowserClient }, { createEmulatorApi }] = await Promise.all([
