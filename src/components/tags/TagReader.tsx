@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Nfc as NfcIcon, SmartphoneNfc } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, EmptyState, Screen } from '@/components/common';
+import { Badge, Banner, Button, EmptyState, Screen, Stack, Text } from '@/components/common';
+import { TAG_FORMATS } from '@/domain/tags/spoolData';
 import { findTaggedItem, linkTag } from '@/domain/tags/tagLinks';
 import { readTag, type TagReading } from '@/domain/tags/tagOperations';
 import { useCommit } from '@/hooks/useCommit';
@@ -54,7 +55,16 @@ export function TagReader({ nfc }: { nfc: Nfc }) {
   if (!unlinkedTag) {
     return (
       <Screen footer={footer}>
-        <EmptyState icon={SmartphoneNfc} title={t('read.title')} message={t('read.message')} />
+        <EmptyState icon={SmartphoneNfc} title={t('read.title')} message={t('read.message')}>
+          <Stack row wrap gap="sm" justify="center">
+            {TAG_FORMATS.map(format => (
+              <Badge key={format} label={t(`formats.${format}.name`)} />
+            ))}
+          </Stack>
+          <Text variant="small" tone="quiet" align="center">
+            {t('read.writeHint')}
+          </Text>
+        </EmptyState>
       </Screen>
     );
   }

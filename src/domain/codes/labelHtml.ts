@@ -1,7 +1,7 @@
 import { create as createQrCode } from 'qrcode';
 import { html } from '../documents/html';
 
-export interface LabelContent {
+interface LabelContent {
   code: string;
   title: string;
   subtitle: string;
@@ -33,6 +33,9 @@ export function buildLabelHtml({ code, title, subtitle }: LabelContent): string 
         <meta charset="utf-8" />
         <title>${title}</title>
         <style>
+          @page {
+            margin: 16mm;
+          }
           body {
             margin: 0;
             font:

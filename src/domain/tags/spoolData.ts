@@ -45,7 +45,7 @@ export const EMPTY_SPOOL: SpoolData = {
   bedTemperature: null,
 };
 
-export interface EncodeOptions {
+interface EncodeOptions {
   /** The tag's memory size in bytes. */
   capacity: number;
   /** The current time in milliseconds since 1970. */

@@ -9,11 +9,10 @@ import { CODECS, decodeTagContent, type TagContent } from './tagContent';
 
 /** A tag with no readable spool still has a `uid`, by which it can be linked to a material. */
 export type TagReading = { uid: string } & (
-  | { content: TagContent }
-  | { content: null; error: unknown }
+  { content: TagContent } | { content: null; error: unknown }
 );
 
-export interface WriteRequest {
+interface WriteRequest {
   format: TagFormat;
   spool: SpoolData;
   timestamp: number;
@@ -22,8 +21,7 @@ export interface WriteRequest {
 }
 
 type WriteResult =
-  | { status: 'written'; uid: string }
-  | { status: 'needsConfirmation'; reading: TagReading };
+  { status: 'written'; uid: string } | { status: 'needsConfirmation'; reading: TagReading };
 
 /** Hex of unused memory: an optional capability container or lock TLV, and an empty NDEF message. */
 const BLANK_MEMORY = /^(e1.{6}|0103.{6})?(0300fe|0303d00000fe)?(00|ff)*$/;
