@@ -16,6 +16,8 @@ interface DraftState {
 /** Applies edits to one draft synchronously and autosaves them. The first edit creates it. */
 export class DraftEditor {
   readonly state: StoreApi<DraftState>;
+  /** Differs between two editors of the same draft. */
+  readonly editorId: string;
   private unsavedFields: CalculationPatch = {};
   private hasSaveError = false;
   private wasStored = false;
@@ -24,6 +26,7 @@ export class DraftEditor {
     readonly replica: Replica,
     readonly draftId: string,
   ) {
+    this.editorId = replica.newId();
     this.state = createStore(() => this.buildState());
   }
 

@@ -27,7 +27,7 @@ interface JobFile extends Pick<PriceInput, Shared>, Record<keyof Fees, number> {
 
 const decimal = (value: number) => exact(value).toDecimal();
 
-function toInput(job: JobFile): PriceInput {
+function buildInput(job: JobFile): PriceInput {
   const places = currencyPlaces(job.currency);
   const value = { markup: job.markupPct, targetProfit: job.targetProfit, manual: job.manualPrice }[
     job.mode
@@ -54,7 +54,7 @@ function toInput(job: JobFile): PriceInput {
 }
 
 export async function inspect(file: OpenedFile) {
-  const { cost, price, problem } = priceJob(toInput(await readJson(file)));
+  const { cost, price, problem } = priceJob(buildInput(await readJson(file)));
   if (problem) {
     throw new Refusal(`calculator:problems.${problem}`);
   }

@@ -6,7 +6,7 @@ import { createOrderFromCalculation } from '@/domain/orders/createOrder';
 import { useCommit } from '@/hooks/useCommit';
 import { useFormat } from '@/hooks/useFormat';
 import { useCalculator } from './calculatorContext';
-import { formatGapTitle } from './gaps/gapText';
+import { formatGapList } from './gaps/gapText';
 import { showInvalidField } from './showInvalidField';
 
 /** Returns a handler that validates the draft, freezes it into an order and opens the order. */
@@ -21,10 +21,10 @@ export function useCreateOrder(): () => Promise<void> {
     if (quote.gaps.length === 0) {
       return true;
     }
-    const titles = quote.gaps.map(gap => `• ${formatGapTitle(gap, calculation, format)}`);
+    const gapList = formatGapList(quote.gaps, calculation, format);
     return confirm({
       title: t('order.gapsTitle'),
-      message: `${titles.join('\n')}\n\n${t('order.gapsMessage')}`,
+      message: `${gapList}\n\n${t('order.gapsMessage')}`,
       confirmLabel: t('order.gapsConfirm'),
       cancelLabel: t('order.gapsCancel'),
     });

@@ -61,20 +61,20 @@ export function listUnitPriceFor(
   return wholeJob?.over(terms.quantity).round(terms.places) ?? null;
 }
 
-/** Everything that follows from one piece's list price. */
-export function priceAt(listUnitPrice: Exact, cost: Exact | null, terms: SaleTerms): Price {
-  const { places } = terms;
+/** Applies the discount, tax and fees of `terms` to `listUnitPrice`. */
+export function calculatePrice(listUnitPrice: Exact, cost: Exact | null, terms: SaleTerms): Price {
+  const decimalPlaces = terms.places;
   const rate = percent(terms.tax.pct);
-  const unitPrice = listUnitPrice.times(ONE.minus(percent(terms.discountPct))).round(places);
+  const unitPrice = listUnitPrice.times(ONE.minus(percent(terms.discountPct))).round(decimalPlaces);
   const subtotal = unitPrice.times(terms.quantity);
-  const taxShare = terms.tax.kind === 'included' ? rate.over(ONE.plus(rate)) : rate;
-  const tax = subtotal.times(taxShare).round(places);
+  const taxFraction = terms.tax.kind === 'included' ? rate.over(ONE.plus(rate)) : rate;
+  const tax = subtotal.times(taxFraction).round(decimalPlaces);
   const total = terms.tax.kind === 'added' ? subtotal.plus(tax) : subtotal;
   const fees = sum([
-    calculatePercentFee(total, terms.fees.marketplacePct, places),
-    calculatePercentFee(total, terms.fees.acquiringPct, places),
+    calculatePercentFee(total, terms.fees.marketplacePct, decimalPlaces),
+    calculatePercentFee(total, terms.fees.acquiringPct, decimalPlaces),
     fixedFees(terms),
   ]);
-  const profit = cost && total.minus(tax).minus(fees).minus(cost);
+  const profit = cost === null ? null : total.minus(tax).minus(fees).minus(cost);
   return { listUnitPrice, unitPrice, subtotal, tax, fees, total, profit };
 }

@@ -1,6 +1,6 @@
 import type { Pricing } from '../records/calculationFields';
 import { calculateCost, type Cost, type CostInput } from './cost';
-import { keptShare, listUnitPriceFor, priceAt, type Price, type SaleTerms } from './price';
+import { keptShare, listUnitPriceFor, calculatePrice, type Price, type SaleTerms } from './price';
 
 export interface PriceInput extends CostInput, SaleTerms {
   pricing: Pricing;
@@ -24,5 +24,5 @@ export function priceJob(input: PriceInput): PricedJob {
     const problem = input.pricing.value === null ? 'noValue' : 'unknownCost';
     return { cost, price: null, problem };
   }
-  return { cost, price: priceAt(list, cost.total, input), problem: null };
+  return { cost, price: calculatePrice(list, cost.total, input), problem: null };
 }

@@ -1,6 +1,6 @@
 import { exact, ONE, percent, ZERO, type Exact } from '../numbers/exact';
 import { RULES } from '../numbers/rules';
-import { fixedFees, keptShare, priceAt, type SaleTerms } from './price';
+import { fixedFees, keptShare, calculatePrice, type SaleTerms } from './price';
 import type { PriceInput } from './priceJob';
 
 // The tax and the two percent fees are each rounded by at most half a minor unit.
@@ -37,7 +37,7 @@ function findMinimumUnitPrice(
   const upperBound = roundUp(netRevenue.plus(maxError).over(netPerUnitPrice), minorUnit);
   for (let step = 0; step < MAX_SEARCH_STEPS; step += 1) {
     const unitPrice = lowerBound.plus(minorUnit.times(step));
-    const actualProfit = priceAt(unitPrice, cost, undiscountedTerms).profit;
+    const actualProfit = calculatePrice(unitPrice, cost, undiscountedTerms).profit;
     if (actualProfit && actualProfit.compare(profit) >= 0) {
       return unitPrice;
     }

@@ -1,5 +1,5 @@
 import { exact, percent, ZERO, type Exact } from '../numbers/exact';
-import { priceAt, type Price, type SaleTerms } from './price';
+import { calculatePrice, type Price, type SaleTerms } from './price';
 import { findMinimumListPrice } from './profit';
 
 const DEFAULT_MIN_PCT = 50;
@@ -35,7 +35,7 @@ export function calculateWhatIfRange(
     maxPct: Math.min(LIMIT_PCT, Math.ceil(highestPct)),
     currentPct,
     breakEvenPrice: breakEvenUnitPrice
-      ? priceAt(breakEvenUnitPrice, cost, undiscountedTerms)
+      ? calculatePrice(breakEvenUnitPrice, cost, undiscountedTerms)
       : null,
     breakEvenPct: breakEvenPct <= LIMIT_PCT ? breakEvenPct : null,
   };
@@ -49,5 +49,5 @@ export function calculateWhatIfPrice(
   terms: SaleTerms,
 ): Price {
   const unitPrice = listUnitPrice.times(percent(pricePct)).round(terms.places);
-  return priceAt(unitPrice, cost, { ...terms, discountPct: 0 });
+  return calculatePrice(unitPrice, cost, { ...terms, discountPct: 0 });
 }

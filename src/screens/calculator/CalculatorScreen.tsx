@@ -19,7 +19,7 @@ export default function CalculatorScreen({ route }: ScreenProps<'Calculator'>) {
   }, [navigation, renderHeaderActions]);
 
   return (
-    <CalculatorProvider key={editor.draftId} editor={editor}>
+    <CalculatorProvider key={editor.editorId} editor={editor}>
       <CalculatorLayout />
     </CalculatorProvider>
   );

@@ -1,5 +1,5 @@
 import { exact } from '@/domain/numbers/exact';
-import { priceAt } from '@/domain/pricing/price';
+import { calculatePrice } from '@/domain/pricing/price';
 import { calculateRequestedProfit, findMinimumListPrice } from '@/domain/pricing/profit';
 import { buildFees, buildInput } from '../../../../test/support/pricing';
 
@@ -36,5 +36,5 @@ test.each([
 test('the profit is still earned when the search reaches its step limit', () => {
   const terms = buildInput({ fees: buildFees({ marketplacePct: '99.9999' }) });
   const listPrice = findMinimumListPrice(PROFIT, COST, terms);
-  expect(priceAt(listPrice, COST, terms).profit.compare(PROFIT)).toBeGreaterThanOrEqual(0);
+  expect(calculatePrice(listPrice, COST, terms).profit.compare(PROFIT)).toBeGreaterThanOrEqual(0);
 });

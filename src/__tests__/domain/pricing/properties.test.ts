@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { exact, sum } from '@/domain/numbers/exact';
-import { priceAt } from '@/domain/pricing/price';
+import { calculatePrice } from '@/domain/pricing/price';
 import { priceJob } from '@/domain/pricing/priceJob';
 import { findMinimumListPrice } from '@/domain/pricing/profit';
 import { COST_LINES } from '@/domain/pricing/quote';
@@ -106,7 +106,7 @@ test('a target profit is met within rounding', () => {
 function scanListPrices(profit, cost, terms) {
   const minorUnit = exact(1).over(10 ** terms.places);
   let listPrice = exact(0);
-  while (priceAt(listPrice, cost, terms).profit.compare(profit) < 0) {
+  while (calculatePrice(listPrice, cost, terms).profit.compare(profit) < 0) {
     listPrice = listPrice.plus(minorUnit);
   }
   return listPrice;

@@ -34,3 +34,12 @@ export function formatGapTitle(gap: Gap, { tech }: Calculation, format: Format):
       return t(`gaps.${gap.type}.title`, { name: gap.name });
   }
 }
+
+/** Returns one bulleted line for each gap. */
+export function formatGapList(
+  gaps: readonly Gap[],
+  calculation: Calculation,
+  format: Format,
+): string {
+  return gaps.map(gap => `• ${formatGapTitle(gap, calculation, format)}`).join('\n');
+}

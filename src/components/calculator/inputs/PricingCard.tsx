@@ -14,6 +14,7 @@ export function PricingCard() {
   const { editor, calculation, quote } = useCalculator();
   const { pricing, discountPct } = quote.input;
   const { mode } = pricing;
+  // Restores the value of a mode when the user switches back to it.
   const previousPricings = useRef(new Map<Pricing['mode'], Pricing>());
 
   useEffect(() => {
