@@ -27,6 +27,7 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/test/{rules,server}/**/*.test.ts'],
     },
+    { ...plainNode, displayName: 'hermes', testMatch: ['<rootDir>/test/hermes/*.test.ts'] },
     '<rootDir>/test/phone/jest.config.js',
   ],
 };
