@@ -80,7 +80,7 @@ export const OrderCard = memo(({ order, isOnBoard, onPress, onMovePress }: Props
             {isOnBoard && totalText}
           </Stack>
         </Stack>
-        <Stack row wrap gap="sm" style={onMovePress && styles.footerWithButton}>
+        <Stack row wrap gap="sm" style={styles.footer}>
           {!isOnBoard && <StatusBadge status={order.status} />}
           <DeadlineLabel order={order} today={today} />
           {hasLoss && <Badge label={t('profit.unprofitable')} tone="danger" />}
@@ -101,6 +101,7 @@ export const OrderCard = memo(({ order, isOnBoard, onPress, onMovePress }: Props
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md, gap: space.sm },
-  footerWithButton: { minHeight: space.xl, paddingRight: size.touch - space.md },
+  // Leaves room for the move button.
+  footer: { minHeight: space.xl, paddingRight: size.touch - space.md },
   moveButton: { position: 'absolute', right: space.xs, bottom: 3 },
 });

@@ -31,9 +31,14 @@ const NUMBER_PREFIXES: Record<DocumentType, string> = {
 const SERIES_LENGTH = 5;
 const SEQUENCE_DIGITS = 4;
 
+/** Replaces O and I, which read as 0 and 1, with letters that a base-32 `deviceId` never has. */
+function getSeries(deviceId: string): string {
+  return deviceId.slice(0, SERIES_LENGTH).toUpperCase().replace(/O/g, 'X').replace(/I/g, 'Y');
+}
+
 /** Each device numbers its own series, so devices that are offline need no coordination. */
 function getNextDocumentNumber(records: Records, type: DocumentType, deviceId: string): string {
-  const prefix = `${NUMBER_PREFIXES[type]}-${deviceId.slice(0, SERIES_LENGTH).toUpperCase()}-`;
+  const prefix = `${NUMBER_PREFIXES[type]}-${getSeries(deviceId)}-`;
   const lastSequence = records
     .where('document', 'type', type)
     .filter(({ number }) => number.startsWith(prefix))
@@ -46,10 +51,10 @@ function buildParty(details: BillingDetails & { name: string }): Party {
   return { name, legalName, taxId, address, bank };
 }
 
-function calculatePaidAmount(records: Records, orderId: string): string {
+function calculatePaidAmount(records: Records, orderId: string): string | null {
   const { received, refunded, credited } = calculateOrderTotals(records, orderId);
   const paid = received.minus(refunded).plus(credited);
-  return paid.isPositive() ? paid.toDecimal() : '0';
+  return paid.isPositive() ? paid.toDecimal() : null;
 }
 
 function buildContent(

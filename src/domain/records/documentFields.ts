@@ -54,7 +54,7 @@ const contentSchema = z.strictObject({
   seller: partySchema,
   buyer: partySchema.nullable(),
   quote: quoteSchema,
-  /** The part of the total that is settled. Null on all documents but invoices. */
+  /** The settled part of an invoice's total. Null if there is none, and on other documents. */
   paid: amount.nullable(),
   footer: note,
   /** The id of a `documentLogo` record. */

@@ -63,17 +63,16 @@ export const DraggableOrderCard = memo(({ order, drag, isDragged, onMovePress }:
     activateAfterLongPress: LONG_PRESS_MS,
   });
   const mouseDrag = usePanGesture({
-    onBegin: handleBegin,
-    onActivate: handleActivate,
-    onUpdate: handleUpdate,
-    onDeactivate: handleDeactivate,
-    minDistance: MOUSE_DRAG_DISTANCE,
-    onTouchesDown: ({ pointerType, handlerTag }) => {
+    onBegin: ({ pointerType, handlerTag }) => {
       'worklet';
       if (pointerType !== PointerType.MOUSE) {
         GestureStateManager.fail(handlerTag);
       }
     },
+    onActivate: handleActivate,
+    onUpdate: handleUpdate,
+    onDeactivate: handleDeactivate,
+    minDistance: MOUSE_DRAG_DISTANCE,
   });
   const gesture = useCompetingGestures(longPressDrag, mouseDrag);
 

@@ -1,0 +1,166 @@
+import { accessFaults, button, choose, expect, field, storedRecords, test } from '../support/app';
+import { getOrderCard, openSeededPage } from '../support/orderPages';
+import { buildCost, buildPrice, createKeychainWorkshop, createTaxedLine } from '../support/orders';
+import { client, job, order, orderLine } from '../support/records';
+
+const DANGER_COLOR = 'rgb(255, 143, 135)';
+
+function createPrintOrder(grams) {
+  const printJob = job({
+    materials: [{ itemId: 'PLA', name: 'PLA', unit: 'g', qty: grams }],
+    machines: [{ machineId: 'MK4', name: 'MK4', seconds: '7200' }],
+  });
+  return [
+    ...createKeychainWorkshop(),
+    order('order', 1, { status: 'printing' }),
+    orderLine('line', 'order', { job: printJob, price: buildPrice('10'), cost: buildCost('4') }),
+  ];
+}
+
+async function addPayment(page, kind, amount) {
+  await button(page, 'Add payment').click();
+  await page.getByRole('radio', { name: kind, exact: true }).click();
+  await field(page, 'Amount').fill(amount);
+  await button(page, 'Save').click();
+}
+
+async function listLiveUses(page) {
+  const entries = await storedRecords(page, 'entry');
+  return entries.filter(entry => entry.type === 'use' && !entry.voided);
+}
+
+test("a new order from a template opens with the client's discount applied", async ({ page }) => {
+  await openSeededPage(page, '/orders', [
+    ...createKeychainWorkshop(),
+    client('Ada', { discountPct: '10' }),
+  ]);
+
+  await button(page, 'New order').click();
+  await button(page, /^Add item/).click();
+  await choose(page, 'Template or draft', 'Keychain');
+  await field(page, 'Quantity').fill('3');
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Add').click();
+  await field(page, 'Client').fill('Ada');
+  await field(page, 'Client').press('Enter');
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Create order').click();
+
+  await expect(page.getByTestId('order-summary')).toContainText('$27.00');
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Back').click();
+  await expect(getOrderCard(page, 1)).toContainText('3 × Keychain');
+  expect(await accessFaults(page)).toEqual([]);
+});
+
+test('search and filters narrow the list together', async ({ page }) => {
+  await openSeededPage(page, '/orders', [
+    client('Ada'),
+    order('first', 1, { color: 'red', clientId: 'Ada', notes: 'rush' }),
+    order('second', 2, { color: 'red', clientId: 'Ada' }),
+    order('third', 3, { color: 'red', notes: 'rush' }),
+    order('fourth', 4, { clientId: 'Ada', notes: 'rush' }),
+  ]);
+
+  await button(page, 'Color').click();
+  await page.getByRole('radio', { name: 'Red' }).click();
+  await button(page, 'Client').click();
+  await page.getByRole('radio', { name: 'Ada' }).click();
+  await page.getByRole('searchbox').fill('rush');
+
+  await expect(page.getByTestId(/^order-card/).filter({ visible: true })).toHaveText([/#1/]);
+});
+
+test.describe('west of UTC', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a card turns red at local midnight after its deadline', async ({ page }) => {
+    await page.clock.install({ time: new Date('2025-03-10T23:00:00-07:00') });
+    await openSeededPage(page, '/orders', [order('order', 1, { deadline: '2025-03-10' })]);
+    await expect(getOrderCard(page, 1)).toContainText('Due today');
+
+    await page.clock.fastForward('01:01:00');
+
+    await expect(button(page, /1 day overdue/)).toHaveCSS('border-top-color', DANGER_COLOR);
+  });
+});
+
+test('the balance due follows an advance and a refund but not a tip', async ({ page }) => {
+  await openSeededPage(page, '/orders/order', [
+    order('order', 1),
+    createTaxedLine('line', 'order'),
+  ]);
+
+  await addPayment(page, 'Advance', '50');
+  await addPayment(page, 'Tip', '5');
+  await addPayment(page, 'Refund', '10');
+
+  await expect(page.getByTestId('balance-due')).toHaveText('$68.00');
+});
+
+test('an order has no total until its unpriced line gets a price', async ({ page }) => {
+  await openSeededPage(page, '/orders/order', [
+    order('order', 1),
+    orderLine('priced', 'order', { price: buildPrice('10') }),
+    orderLine('unpriced', 'order', { price: null }),
+  ]);
+  await expect(page.getByTestId('order-summary')).toContainText('No total yet');
+
+  await button(page, 'Set price').click();
+  await field(page, 'Price per piece').fill('4.50');
+  await button(page, 'Save').click();
+
+  await expect(page.getByTestId('order-summary')).toContainText('$14.50');
+});
+
+test('an order priced below its cost is flagged', async ({ page }) => {
+  await openSeededPage(page, '/orders', [
+    order('order', 1),
+    orderLine('line', 'order', { price: buildPrice('3'), cost: buildCost('4') }),
+  ]);
+  await expect(getOrderCard(page, 1)).toContainText('Unprofitable');
+});
+
+test('undo returns the stock that reaching Ready deducted', async ({ page }) => {
+  await openSeededPage(page, '/orders/order', createPrintOrder('100'));
+  await button(page, 'Mark as Ready').click();
+  await expect.poll(() => listLiveUses(page)).toMatchObject([{ qty: '100' }]);
+
+  await button(page, 'Undo').click();
+
+  await expect.poll(() => listLiveUses(page)).toEqual([]);
+});
+
+test('declining a shortage leaves the order in its status', async ({ page }) => {
+  await openSeededPage(page, '/orders/order', createPrintOrder('1200'));
+
+  await button(page, 'Mark as Ready').click();
+  await expect(page.getByRole('dialog')).toContainText('200 g');
+  await button(page, 'Cancel').click();
+
+  await expect(button(page, 'Mark as Ready')).toHaveAttribute('aria-busy', 'false');
+  expect(await storedRecords(page, 'order')).toMatchObject([{ status: 'printing' }]);
+});
+
+test('a print timer keeps running across a restart until it finishes', async ({ page }) => {
+  await page.clock.setFixedTime('2025-03-10T09:00:00Z');
+  await openSeededPage(page, '/orders/order', createPrintOrder('100'));
+  await button(page, 'Start print timer').click();
+  await button(page, 'Start').click();
+  await expect(page.getByRole('timer')).toHaveText('2h');
+  expect(await accessFaults(page)).toEqual([]);
+
+  await page.clock.setFixedTime('2025-03-10T09:30:00Z');
+  await page.reload();
+  await expect(page.getByRole('timer')).toHaveText('1h 30m');
+
+  await page.clock.setFixedTime('2025-03-10T12:00:00Z');
+  await page.reload();
+  await expect(page.getByText(/^Finished Mar/)).toBeVisible();
+});
+
+test('without sync, the client link button says what it needs', async ({ page }) => {
+  await openSeededPage(page, '/orders/order', [order('order', 1)]);
+  await button(page, 'Share link').click();
+  await expect(page.getByText(/sign in and choose Web Plus or Web Team/)).toBeVisible();
+});
