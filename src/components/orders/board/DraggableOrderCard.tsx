@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useEffectEvent } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -8,13 +8,14 @@ import {
   useCompetingGestures,
   usePanGesture,
   type PanGestureActiveEvent,
+  type PanGestureBeginEvent,
+  type PanGestureDeactivateEvent,
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Row } from '@/domain/records/kinds';
 import { space } from '@/theme';
 import { OrderCard } from '../OrderCard';
-import type { Point } from './geometry';
 import type { BoardDrag } from './useBoardDrag';
 
 interface Props {
@@ -30,11 +31,11 @@ const MOUSE_DRAG_DISTANCE = 6;
 /** A finger picks the card up with a long press, so that swipes scroll. A mouse drags at once. */
 export const DraggableOrderCard = memo(({ order, drag, isDragged, onMovePress }: Props) => {
   const navigation = useNavigation();
-  const { pointer, grabOffset, startDrag, finishDrag } = drag;
+  const { pointer, grabOffset, startDrag, dropCard, resetDrag } = drag;
   const orderId = order.id;
   const shouldIgnorePress = useSharedValue(false);
 
-  const handleBegin = ({ x, y }: Point) => {
+  const handleBegin = ({ x, y }: PanGestureBeginEvent) => {
     'worklet';
     shouldIgnorePress.set(false);
     grabOffset.set({ x, y });
@@ -49,9 +50,9 @@ export const DraggableOrderCard = memo(({ order, drag, isDragged, onMovePress }:
     'worklet';
     pointer.set({ x: absoluteX, y: absoluteY });
   };
-  const handleDeactivate = ({ canceled }: { canceled: boolean }) => {
+  const handleDeactivate = ({ canceled }: PanGestureDeactivateEvent) => {
     'worklet';
-    scheduleOnRN(finishDrag, canceled);
+    scheduleOnRN(canceled ? resetDrag : dropCard);
   };
 
   // The worklets Babel plugin rejects object spread in a gesture's configuration.
@@ -77,12 +78,11 @@ export const DraggableOrderCard = memo(({ order, drag, isDragged, onMovePress }:
   const gesture = useCompetingGestures(longPressDrag, mouseDrag);
 
   // A teammate's change can remove the card in mid-drag, after which no gesture callback fires.
-  const cancelActiveDrag = useEffectEvent(() => {
+  useEffect(() => {
     if (isDragged) {
-      finishDrag(true);
+      return resetDrag;
     }
-  });
-  useEffect(() => () => cancelActiveDrag(), []);
+  }, [isDragged, resetDrag]);
 
   function handlePress() {
     // Releasing the mouse after a drag also clicks the card.

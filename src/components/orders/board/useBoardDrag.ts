@@ -26,7 +26,10 @@ export interface BoardDrag {
   /** Null while no card is dragged or the pointer is above the board. */
   targetColumnIndex: DerivedValue<number | null>;
   startDrag(orderId: string): void;
-  finishDrag(isCancelled: boolean): void;
+  /** Ends the drag and moves its order to the target column. */
+  dropCard(): void;
+  /** Ends the drag without moving its order. */
+  resetDrag(): void;
 }
 
 /** Limits the scroll distance of a frame that follows a stall. */
@@ -71,26 +74,30 @@ export function useBoardDrag() {
     ),
   );
 
+  const resetDrag = useCallback(() => {
+    draggedOrderIdRef.current = null;
+    setDraggedOrderId(null);
+    pointer.set(null);
+  }, [pointer]);
+
   const drag = useMemo<BoardDrag>(() => {
     function startDrag(orderId: string) {
       draggedOrderIdRef.current = orderId;
       setDraggedOrderId(orderId);
     }
 
-    function finishDrag(isCancelled: boolean) {
+    function dropCard() {
       const columnIndex = findTargetColumnIndex(pointer.get(), viewport.get(), scrollX.get());
       const orderId = draggedOrderIdRef.current;
       const status = columnIndex === null ? undefined : ORDER_STATUSES[columnIndex];
-      draggedOrderIdRef.current = null;
-      setDraggedOrderId(null);
-      pointer.set(null);
-      if (!isCancelled && orderId !== null && status !== undefined) {
+      resetDrag();
+      if (orderId !== null && status !== undefined) {
         moveOrder(orderId, status);
       }
     }
 
-    return { viewport, pointer, grabOffset, targetColumnIndex, startDrag, finishDrag };
-  }, [viewport, pointer, grabOffset, targetColumnIndex, scrollX, moveOrder]);
+    return { viewport, pointer, grabOffset, targetColumnIndex, startDrag, dropCard, resetDrag };
+  }, [viewport, pointer, grabOffset, targetColumnIndex, scrollX, moveOrder, resetDrag]);
 
   return { drag, draggedOrderId, scrollRef };
 }
