@@ -1,6 +1,12 @@
 import { accessFaults, button, choose, expect, field, storedRecords, test } from '../support/app';
 import { getOrderCard, openSeededPage } from '../support/orderPages';
-import { buildCost, buildPrice, createKeychainWorkshop, createTaxedLine } from '../support/orders';
+import {
+  buildCost,
+  buildPrice,
+  createKeychainWorkshop,
+  createTaxedLine,
+  createVaseCatalog,
+} from '../support/orders';
 import { client, job, order, orderLine } from '../support/records';
 
 const DANGER_COLOR = 'rgb(255, 143, 135)';
@@ -22,6 +28,12 @@ async function addPayment(page, kind, amount) {
   await page.getByRole('radio', { name: kind, exact: true }).click();
   await field(page, 'Amount').fill(amount);
   await button(page, 'Save').click();
+}
+
+async function startTimer(page) {
+  await button(page, 'Start print timer').click();
+  await button(page, 'Start').click();
+  await expect(page.getByRole('timer')).toHaveText('2h');
 }
 
 async function listLiveUses(page) {
@@ -51,6 +63,48 @@ test("a new order from a template opens with the client's discount applied", asy
   await button(page, 'Back').click();
   await expect(getOrderCard(page, 1)).toContainText('3 × Keychain');
   expect(await accessFaults(page)).toEqual([]);
+});
+
+test('selling from stock deducts only the finished good', async ({ page }) => {
+  await openSeededPage(page, '/orders/order', [
+    ...createVaseCatalog(),
+    order('order', 1, { status: 'printing' }),
+  ]);
+
+  await button(page, /^Add item/).click();
+  await page.getByRole('radio', { name: 'Stock' }).click();
+  await choose(page, 'Finished good to sell', 'vase');
+  await field(page, 'Quantity').fill('2');
+  await button(page, 'Add').click();
+  await button(page, 'Mark as Ready').click();
+
+  await expect.poll(() => listLiveUses(page)).toMatchObject([{ itemId: 'vase', qty: '2' }]);
+});
+
+test('an edit saves the deadline, color and notes', async ({ page }) => {
+  await page.clock.setFixedTime('2025-03-10T12:00:00');
+  await openSeededPage(page, '/orders/order', [order('order', 1)]);
+
+  await button(page, 'Edit order').click();
+  await button(page, /^Deadline: /).click();
+  await button(page, 'Today').click();
+  await page.getByRole('checkbox', { name: 'Green' }).click();
+  await field(page, 'Notes').fill('Gift wrap');
+  await button(page, 'Save').click();
+
+  await expect
+    .poll(() => storedRecords(page, 'order'))
+    .toMatchObject([{ deadline: '2025-03-10', color: 'green', notes: 'Gift wrap' }]);
+});
+
+test('deleting an order asks first and returns to the list', async ({ page }) => {
+  await openSeededPage(page, '/orders', [order('order', 1)]);
+  await getOrderCard(page, 1).click();
+
+  await button(page, 'Delete order').click();
+  await button(page, 'Delete').click();
+
+  await expect(page.getByRole('heading', { name: 'No orders yet' })).toBeVisible();
 });
 
 test('search and filters narrow the list together', async ({ page }) => {
@@ -145,9 +199,7 @@ test('declining a shortage leaves the order in its status', async ({ page }) => 
 test('a print timer keeps running across a restart until it finishes', async ({ page }) => {
   await page.clock.setFixedTime('2025-03-10T09:00:00Z');
   await openSeededPage(page, '/orders/order', createPrintOrder('100'));
-  await button(page, 'Start print timer').click();
-  await button(page, 'Start').click();
-  await expect(page.getByRole('timer')).toHaveText('2h');
+  await startTimer(page);
   expect(await accessFaults(page)).toEqual([]);
 
   await page.clock.setFixedTime('2025-03-10T09:30:00Z');
@@ -157,6 +209,18 @@ test('a print timer keeps running across a restart until it finishes', async ({ 
   await page.clock.setFixedTime('2025-03-10T12:00:00Z');
   await page.reload();
   await expect(page.getByText(/^Finished Mar/)).toBeVisible();
+});
+
+test('a print stopped early records the time that it ran', async ({ page }) => {
+  await page.clock.setFixedTime('2025-03-10T09:00:00Z');
+  await openSeededPage(page, '/orders/order', createPrintOrder('100'));
+  await startTimer(page);
+
+  await page.clock.setFixedTime('2025-03-10T09:45:00Z');
+  await button(page, 'Stop the print on MK4').click();
+  await button(page, 'Stop print').click();
+
+  await expect(page.getByText('45m', { exact: true })).toBeVisible();
 });
 
 test('without sync, the client link button says what it needs', async ({ page }) => {

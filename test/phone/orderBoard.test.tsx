@@ -2,6 +2,16 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { order } from '../support/records';
 import { launchApp } from './support/phoneApp';
 
+// Reanimated's own mock lacks `useFrameCallback`, and its scroll offset has no `get`.
+jest.mock('react-native-reanimated', () => {
+  const reanimatedMock = require('react-native-reanimated/mock');
+  return {
+    ...reanimatedMock,
+    useFrameCallback: () => ({ setActive: jest.fn() }),
+    useScrollOffset: () => reanimatedMock.useSharedValue(0),
+  };
+});
+
 test('the board shows an order in the column of its status', async () => {
   await launchApp({
     initialUrl: 'layerworth://orders',

@@ -25,6 +25,20 @@ export const createKeychainWorkshop = (templateFields = {}) => [
   createKeychainTemplate(templateFields),
 ];
 
+/** A vase takes 50 g of PLA. Five are in stock at 3.00 each. */
+export const createVaseCatalog = () => [
+  ...createKeychainWorkshop(),
+  item('vase', { category: 'finished', unit: 'pcs' }),
+  entry('made', 'vase', 'receipt', '5', { paid: '15' }),
+  create('model', 'model', {
+    name: 'Vase',
+    itemId: 'vase',
+    templateId: 'keychain',
+    'component:PLA': '50',
+    archived: false,
+  }),
+];
+
 /** A frozen price for one piece at `amount`, with no discount, fee or tax unless overridden. */
 export const buildPrice = (amount, overrides = {}) => ({
   listUnitPrice: amount,

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { PLANS } from '@/domain/access/plans';
-import { buildQuote } from '@/domain/documents/quote';
+import { buildOrderQuote } from '@/domain/documents/quote';
 import type { ClientOrder } from '@/domain/orders/clientLink';
 import { liveRow, planAt } from '@/domain/sync/admit';
 import { WorkingCopy } from '@/domain/sync/workingCopy';
@@ -36,7 +36,9 @@ export async function findClientOrder(
     if (!info || !PLANS[planAt(info, now)].sync || order?.publicToken !== token) {
       return null;
     }
-    const quote = await new WorkingCopy(reader).compute(records => buildQuote(records, order.id));
+    const quote = await new WorkingCopy(reader).compute(records =>
+      buildOrderQuote(records, order.id),
+    );
     return { number: order.number, status: order.status, quote };
   });
 }

@@ -102,6 +102,6 @@ export const OrderCard = memo(({ order, isOnBoard, onPress, onMovePress }: Props
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md, gap: space.sm },
   // Leaves room for the move button.
-  footer: { minHeight: space.xl, paddingRight: size.touch - space.md },
+  footer: { minHeight: space.xl, alignContent: 'center', paddingRight: size.touch - space.md },
   moveButton: { position: 'absolute', right: space.xs, bottom: 3 },
 });

@@ -14,7 +14,7 @@ import type { Records } from '../records/records';
 import { settingsOf } from '../records/settings';
 import type { BillingDetails } from '../records/workshopFields';
 import { Refusal } from '../refusal';
-import { buildQuote } from './quote';
+import { buildOrderQuote } from './quote';
 
 export interface DocumentRequest {
   orderId: string;
@@ -71,7 +71,7 @@ function buildContent(
     deadline: type === 'quote' ? order.deadline : null,
     seller: buildParty(settings),
     buyer: client ? buildParty(client) : null,
-    quote: buildQuote(records, orderId),
+    quote: buildOrderQuote(records, orderId),
     paid: type === 'invoice' ? calculatePaidAmount(records, orderId) : null,
     footer: settings.footer ?? '',
     logoId,

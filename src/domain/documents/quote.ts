@@ -53,7 +53,7 @@ function buildQuoteTotals(lines: readonly Row<'orderLine'>[]): QuoteTotals | nul
 }
 
 /** The allow-list of amounts for documents and the client page. */
-export function buildQuote(records: Records, orderId: string): Quote {
+export function buildOrderQuote(records: Records, orderId: string): Quote {
   const lines = listOrderLines(records, orderId);
   return {
     currency: settingsOf(records).currency,

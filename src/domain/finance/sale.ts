@@ -75,7 +75,8 @@ export function calculateOrderSale(records: Records, order: Row<'order'>): Order
     .where('orderLine', 'orderId', order.id)
     .filter(line => !isLineInStock(records, line.id));
   const prices = lines.map(line => line.price).filter(price => price != null);
-  const refunds = calculateCreditedRefunds(records, order.id);
+  // Until delivery a refund is due again, so it does not lower the sale.
+  const refunds = order.status === 'delivered' ? calculateCreditedRefunds(records, order.id) : ZERO;
   const hasUnpricedLine = prices.length < lines.length;
   return { order, lines, hasUnpricedLine, ...calculateSale(prices, refunds, moneyPlaces(records)) };
 }

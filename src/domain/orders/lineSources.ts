@@ -1,6 +1,6 @@
 import { buildModelJob, buildStockSaleJob, getModelSource, requireModel } from '../catalog/jobs';
 import { jobOf } from '../pricing/calculation';
-import type { Job } from '../records/calculationFields';
+import { isEmptyJob } from '../pricing/quote';
 import { latestStamp } from '../records/merge';
 import type { Records } from '../records/records';
 import { byName } from '../search';
@@ -15,10 +15,6 @@ export interface LineSource {
   id: string;
   name: string;
   defaultQuantity: number;
-}
-
-function isEmptyJob({ materials, machines, labor, extras }: Job): boolean {
-  return [materials, machines, labor, extras].every(lines => lines.length === 0);
 }
 
 function createSources(

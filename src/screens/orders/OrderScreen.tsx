@@ -67,12 +67,12 @@ export default function OrderScreen({ route }: ScreenProps<'Order'>) {
         <Stack grow={isWide} gap="lg">
           <OrderSummaryCard order={order} onEdit={() => setIsEditing(true)} />
           <OrderLinesSection order={order} />
+          <PrintTimerSection order={order} />
           {seeMoney && <PaymentsSection order={order} />}
-          {seeMoney && <DocumentsSection order={order} />}
-          {seeMoney && <ClientLinkSection order={order} />}
         </Stack>
         <Stack grow={isWide} gap="lg">
-          <PrintTimerSection order={order} />
+          {seeMoney && <DocumentsSection order={order} />}
+          {seeMoney && <ClientLinkSection order={order} />}
           <OrderStockCard orderId={order.id} />
           {seeMoney && <ProfitSection order={order} />}
           <CodesCard orderId={order.id} />

@@ -9,8 +9,12 @@ import { calculateOrderTotals } from '@/domain/orders/totals';
 import { blankCalculation } from '@/domain/pricing/calculation';
 import { create, remove, update } from '@/domain/records/change';
 import { memoryWorkshop } from '../../../../test/support/memoryWorkshop';
-import { createKeychainWorkshop, KEYCHAIN_SOURCE } from '../../../../test/support/orders';
-import { client, entry, item, order, settings } from '../../../../test/support/records';
+import {
+  createKeychainWorkshop,
+  createVaseCatalog,
+  KEYCHAIN_SOURCE,
+} from '../../../../test/support/orders';
+import { client, order, settings } from '../../../../test/support/records';
 import { openReplica } from '../../../../test/support/store';
 
 const orderKeychain = createOrderFromCalculation('order', KEYCHAIN_SOURCE);
@@ -90,21 +94,8 @@ describe('an order created without "See money"', () => {
 });
 
 describe('line sources', () => {
-  const CATALOG = [
-    ...createKeychainWorkshop(),
-    item('vase', { category: 'finished', unit: 'pcs' }),
-    entry('made', 'vase', 'receipt', '5', { paid: '15' }),
-    create('model', 'model', {
-      name: 'Vase',
-      itemId: 'vase',
-      templateId: 'keychain',
-      'component:PLA': '50',
-      archived: false,
-    }),
-  ];
-
   async function orderTwoPieces(origin, overrides = {}) {
-    const replica = await openReplica(CATALOG);
+    const replica = await openReplica(createVaseCatalog());
     const [source] = listLineSources(replica.records, origin);
     const line = { ...buildLine(replica.records, source, 2), ...overrides };
     await replica.commit(createOrder('order', EMPTY_ORDER_DETAILS, [line]));

@@ -46,6 +46,17 @@ test.each([
   expect(isUnprofitable(records, records.get('order', 'order'))).toBe(expected);
 });
 
+test('a returned advance does not make an active order unprofitable', async () => {
+  const { records } = await openReplica([
+    order('order', 1),
+    orderLine('line', 'order', { price: buildPrice('10'), cost: buildCost('6') }),
+    ...['advance', 'refund'].map(kind =>
+      create('payment', kind, { orderId: 'order', kind, amount: '5', at: T0 }),
+    ),
+  ]);
+  expect(isUnprofitable(records, records.get('order', 'order'))).toBe(false);
+});
+
 test('deleting an order deletes its lines', async () => {
   const replica = await openReplica(PARTLY_PRICED_ORDER);
   await replica.commit(deleteOrder('order'));

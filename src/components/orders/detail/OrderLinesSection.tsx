@@ -2,10 +2,11 @@ import { Plus } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ListRow, RowGroup, Section } from '@/components/common';
-import { buildQuote } from '@/domain/documents/quote';
+import { buildOrderQuote } from '@/domain/documents/quote';
 import { addOrderLine } from '@/domain/orders/editOrder';
 import { listOrderLines } from '@/domain/orders/lines';
 import type { Row } from '@/domain/records/kinds';
+import { isLineInStock } from '@/domain/stock/productionRuns';
 import { useCommit } from '@/hooks/useCommit';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
@@ -22,7 +23,11 @@ export function OrderLinesSection({ order }: { order: Row<'order'> }) {
   const [isAdding, setIsAdding] = useState(false);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const lines = useRecords(records => listOrderLines(records, order.id), [order.id]);
-  const totals = useRecords(records => buildQuote(records, order.id).totals, [order.id]);
+  const totals = useRecords(records => buildOrderQuote(records, order.id).totals, [order.id]);
+  const stockedLines = useRecords(
+    records => lines.filter(line => isLineInStock(records, line.id)),
+    [lines],
+  );
   const editedLine = lines.find(line => line.id === editedLineId);
   const unpricedLine = lines.find(line => !line.price);
 
@@ -37,7 +42,12 @@ export function OrderLinesSection({ order }: { order: Row<'order'> }) {
       )}
       <RowGroup>
         {lines.map(line => (
-          <LineRow key={line.id} line={line} onPress={() => setEditedLineId(line.id)} />
+          <LineRow
+            key={line.id}
+            line={line}
+            isMovedToStock={stockedLines.includes(line)}
+            onPress={() => setEditedLineId(line.id)}
+          />
         ))}
         {totals && totals.taxes.length > 0 && <TaxSummary totals={totals} />}
         <ListRow

@@ -67,7 +67,7 @@ export function OrderSummaryCard({ order, onEdit }: { order: Row<'order'>; onEdi
         icon={User}
         tone="quiet"
         title={client?.name ?? t('noClient')}
-        subtitle={[client?.phone, client?.email].filter(Boolean).join(' · ')}
+        subtitle={[client?.phone, client?.email].filter(Boolean).join('\n')}
         onPress={handleClientPress}
       />
       <ListRow

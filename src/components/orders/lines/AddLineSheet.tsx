@@ -1,5 +1,6 @@
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CalculationGapsBanner } from '@/components/calculator/gaps/CalculationGapsBanner';
 import { Banner, Stack } from '@/components/common';
 import { FormNumber, FormSheet, FormText } from '@/components/form';
 import type { Decimal } from '@/domain/numbers/exact';
@@ -78,6 +79,13 @@ export function AddLineSheet({ clientId, onAdd, onClose }: Props) {
       />
       {preview && (
         <>
+          {(source?.kind === 'draft' || source?.kind === 'template') && (
+            <CalculationGapsBanner
+              kind={source.kind}
+              id={source.id}
+              quantity={preview.line.job.quantity}
+            />
+          )}
           <FormText
             control={control}
             name="name"

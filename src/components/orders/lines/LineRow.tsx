@@ -12,6 +12,7 @@ import { formatLineTitle } from '@/i18n/orderText';
 
 interface Props {
   line: FrozenLine;
+  isMovedToStock?: boolean;
   /** A control after the price, for a row without `onPress`. */
   action?: ReactNode;
   onPress?(): void;
@@ -29,10 +30,17 @@ function formatJobSummary(job: Job, format: Format): string {
   return [...materials, ...machines].join(' · ');
 }
 
-export function LineRow({ line, action, onPress }: Props) {
+export function LineRow({ line, isMovedToStock, action, onPress }: Props) {
   const { t } = useTranslation('orders');
   const format = useFormat();
   const { seeMoney } = useAccess();
+
+  function formatSubtitle(): string {
+    if (isMovedToStock) {
+      return t('lines.movedToStock');
+    }
+    return line.soldFromStock ? t('lines.fromStock') : formatJobSummary(line.job, format);
+  }
 
   function renderPrice(price: QuotedPrice | null | undefined) {
     if (!price) {
@@ -53,7 +61,7 @@ export function LineRow({ line, action, onPress }: Props) {
   return (
     <ListRow
       title={formatLineTitle(line)}
-      subtitle={line.soldFromStock ? t('lines.fromStock') : formatJobSummary(line.job, format)}
+      subtitle={formatSubtitle()}
       onPress={onPress}
       end={
         <>
