@@ -11,6 +11,8 @@ const LOCAL_HEADER_SIZE = 30;
 const READ_CHUNK_BYTES = 512 * 1024;
 // Deflate expands at most 1,032 times, so one chunk never inflates past 17 MB.
 const INFLATE_CHUNK_BYTES = 16 * 1024;
+/** A valid stream's input never runs this far ahead of its output. */
+const MAX_INPUT_SURPLUS_BYTES = 256 * 1024;
 
 type ChunkDecoder = (chunk: Uint8Array) => Uint8Array;
 
@@ -68,7 +70,8 @@ export class ZipArchive {
       for (let start = 0; start < packed.length; start += INFLATE_CHUNK_BYTES) {
         const chunk = decodeChunk(packed.subarray(start, start + INFLATE_CHUNK_BYTES));
         unpackedSize += chunk.length;
-        if (unpackedSize > entry.size) {
+        const isStalled = offset + start - unpackedSize > MAX_INPUT_SURPLUS_BYTES;
+        if (unpackedSize > entry.size || isStalled) {
           throw createDamagedFileError();
         }
         await onChunk(chunk);

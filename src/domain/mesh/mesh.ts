@@ -1,6 +1,7 @@
 export type Vector3 = [x: number, y: number, z: number];
 
 export const VALUES_PER_TRIANGLE = 9;
+const MIN_PLAUSIBLE_SIZE_MM = 5;
 
 export interface Bounds {
   min: Vector3;
@@ -39,8 +40,6 @@ export function getCenter({ min, max }: Bounds): Vector3 {
 export function sumVolumeMm3(meshes: readonly Mesh[]): number {
   return meshes.reduce((total, mesh) => total + mesh.volumeMm3, 0);
 }
-
-const MIN_PLAUSIBLE_SIZE_MM = 5;
 
 /** True if `meshes` are so small that they were probably exported in inches or meters. */
 export function hasImplausibleSize(meshes: readonly Mesh[]): boolean {

@@ -34,6 +34,7 @@ export class ModelPackage {
   private readonly totalBytes: number;
   private parsedBytes = 0;
   private parsedTriangleCount = 0;
+  private parsedVertexCount = 0;
 
   constructor(
     private readonly archive: ZipArchive,
@@ -64,11 +65,13 @@ export class ModelPackage {
     await this.archive.streamEntry(entry, chunk => {
       scanner.writeText(decodeLatin1(chunk));
       assertTriangleCount(this.parsedTriangleCount + part.triangleCount);
+      assertTriangleCount((this.parsedVertexCount + part.vertexCount) / 3);
       this.parsedBytes += chunk.length;
       return this.onProgress(this.parsedBytes / expectedBytes);
     });
     scanner.endInput();
     this.parsedTriangleCount += part.triangleCount;
+    this.parsedVertexCount += part.vertexCount;
     return part;
   }
 }

@@ -56,6 +56,7 @@ export class ModelPart {
   readonly buildItems: ObjectReference[] = [];
   millimetersPerUnit = 1;
   triangleCount = 0;
+  vertexCount = 0;
   private referenceCount = 0;
   private openObject: ModelObject | null = null;
 
@@ -85,6 +86,7 @@ export class ModelPart {
       this.triangleCount += 1;
     } else if (name === 'vertex') {
       parseTriple(source, VERTEX, object.vertices);
+      this.vertexCount += 1;
     } else if (name === 'component') {
       object.components.push(this.parseReference(source));
     } else if (name === '/object') {

@@ -1,4 +1,4 @@
-import { READ_LIMITS } from '../../formats/limits';
+import { assertObjectCount, READ_LIMITS } from '../../formats/limits';
 import { filterElements, getAttribute, parseXmlElements, type XmlElement } from '../../formats/xml';
 import type { ZipArchive } from '../../formats/zipArchive';
 import type { MeshInstance } from '../../mesh/instances';
@@ -14,39 +14,57 @@ export interface PrintedPart {
   plateNumber: number;
 }
 
-type SlotPart = Omit<PrintedPart, 'plateNumber'>;
-
-function getSlot(part: XmlElement | undefined, object: XmlElement | undefined): number {
-  const partSlot = parseOrdinal(getConfigValue(part, 'extruder'));
-  const objectSlot = parseOrdinal(getConfigValue(object, 'extruder'));
-  return Math.min(partSlot ?? objectSlot ?? 1, READ_LIMITS.filamentCount);
+interface PartSettings {
+  slot: number;
+  isPrinted: boolean;
 }
 
-/** PrusaSlicer stores an object's parts as triangle ranges of one mesh. */
-function splitPrusaVolumes(instance: MeshInstance, object: XmlElement): SlotPart[] {
-  const parts: SlotPart[] = [];
-  for (const volume of filterElements(object.children, 'volume')) {
-    const firstTriangle = Number(getAttribute(volume.source, 'firstid'));
-    const lastTriangle = Number(getAttribute(volume.source, 'lastid'));
+interface ObjectSettings {
+  slot: number;
+  /** Bambu Studio stores each part as a component, under the component's object id. */
+  partsById: Map<string | undefined, PartSettings>;
+  /** PrusaSlicer stores the parts as inclusive triangle ranges of one mesh. */
+  volumes: (PartSettings & { firstTriangle: number; lastTriangle: number })[];
+}
+
+const DEFAULT_SETTINGS: ObjectSettings = { slot: 1, partsById: new Map(), volumes: [] };
+
+function parseSlot(element: XmlElement, inheritedSlot: number): number {
+  const slot = parseOrdinal(getConfigValue(element, 'extruder')) ?? inheritedSlot;
+  return Math.min(slot, READ_LIMITS.filamentCount);
+}
+
+function parseObjectSettings(object: XmlElement): ObjectSettings {
+  const slot = parseSlot(object, DEFAULT_SETTINGS.slot);
+  const partsById: ObjectSettings['partsById'] = new Map();
+  for (const part of filterElements(object.children, 'part')) {
+    const subtype = getAttribute(part.source, 'subtype') ?? 'normal_part';
+    partsById.set(getAttribute(part.source, 'id'), {
+      slot: parseSlot(part, slot),
+      isPrinted: subtype === 'normal_part',
+    });
+  }
+  const volumes = filterElements(object.children, 'volume').map(volume => ({
+    slot: parseSlot(volume, slot),
+    isPrinted: (getConfigValue(volume, 'volume_type') ?? 'ModelPart') === 'ModelPart',
+    firstTriangle: Number(getAttribute(volume.source, 'firstid')),
+    lastTriangle: Number(getAttribute(volume.source, 'lastid')),
+  }));
+  return { slot, partsById, volumes };
+}
+
+function splitIntoParts(
+  instance: MeshInstance,
+  settings: ObjectSettings,
+): (PartSettings & { instance: MeshInstance })[] {
+  if (settings.volumes.length === 0) {
+    const part = settings.partsById.get(instance.objectId);
+    return [{ instance, slot: part?.slot ?? settings.slot, isPrinted: part?.isPrinted ?? true }];
+  }
+  return settings.volumes.map(({ slot, isPrinted, firstTriangle, lastTriangle }) => {
     const indices = instance.indices.subarray(firstTriangle * 3, (lastTriangle + 1) * 3);
-    const volumeType = getConfigValue(volume, 'volume_type') ?? 'ModelPart';
-    if (volumeType === 'ModelPart' && indices.length > 0) {
-      parts.push({ instance: { ...instance, indices }, slot: getSlot(volume, object) });
-    }
-  }
-  return parts;
-}
-
-function listObjectParts(instance: MeshInstance, object: XmlElement | undefined): SlotPart[] {
-  if (object?.children.some(child => child.name === 'volume')) {
-    return splitPrusaVolumes(instance, object);
-  }
-  // Bambu Studio stores each part as a component.
-  const part = filterElements(object?.children ?? [], 'part').find(
-    ({ source }) => getAttribute(source, 'id') === instance.objectId,
-  );
-  const subtype = getAttribute(part?.source ?? '', 'subtype') ?? 'normal_part';
-  return subtype === 'normal_part' ? [{ instance, slot: getSlot(part, object) }] : [];
+    return { instance: { ...instance, indices }, slot, isPrinted };
+  });
 }
 
 /** Maps "objectId/copyIndex" to the plate's number. */
@@ -70,13 +88,21 @@ export async function listPrintedParts(
   const configPath = archive.findEntry(BAMBU_CONFIG_PATH) ? BAMBU_CONFIG_PATH : PRUSA_CONFIG_PATH;
   const config = parseXmlElements(await archive.readText(configPath));
   const plateNumbers = indexPlateNumbers(config);
-  const objectsById = new Map(
-    filterElements(config, 'object').map(object => [getAttribute(object.source, 'id'), object]),
+  const settingsById = new Map(
+    filterElements(config, 'object').map(object => [
+      getAttribute(object.source, 'id'),
+      parseObjectSettings(object),
+    ]),
   );
-  return instances.flatMap(instance => {
+
+  const parts: (PrintedPart & PartSettings)[] = [];
+  for (const instance of instances) {
     const { objectId, copyIndex } = instance.buildItem;
     const plateNumber = plateNumbers.get(`${objectId}/${copyIndex}`) ?? 1;
-    const parts = listObjectParts(instance, objectsById.get(objectId));
-    return parts.map(part => ({ ...part, plateNumber }));
-  });
+    for (const part of splitIntoParts(instance, settingsById.get(objectId) ?? DEFAULT_SETTINGS)) {
+      parts.push({ ...part, plateNumber });
+      assertObjectCount(parts.length);
+    }
+  }
+  return parts.filter(part => part.isPrinted && part.instance.indices.length > 0);
 }

@@ -1,4 +1,4 @@
-import { assertObjectCount, assertPlateCount, assertTriangleCount } from '../../formats/limits';
+import { assertPlateCount, assertTriangleCount } from '../../formats/limits';
 import { scaleProgress, type ProgressListener } from '../../formats/progress';
 import type { ZipArchive } from '../../formats/zipArchive';
 import { measureInstance, readMeshInstances } from '../../mesh/instances';
@@ -22,7 +22,6 @@ async function measureParts(
   onProgress: ProgressListener,
 ): Promise<MeasuredPart[]> {
   const indexCount = parts.reduce((total, part) => total + part.instance.indices.length, 0);
-  assertObjectCount(parts.length);
   assertTriangleCount(indexCount / 3);
 
   const measuredParts: MeasuredPart[] = [];
