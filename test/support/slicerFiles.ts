@@ -86,3 +86,11 @@ export const SL1_FILE = buildZip({
   'prusaslicer.ini': 'material_density = 1\nmaterial_type = Tough\n',
   'thumbnail/thumbnail400x400.png': PNG_BYTES,
 });
+
+/** Presses the button `buttonName` of a Playwright `page`, and selects a file in the picker. */
+export async function pickFile(page, buttonName, name, content) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  await (await fileChooser).setFiles(file);
+}

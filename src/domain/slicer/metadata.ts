@@ -1,17 +1,20 @@
 const KEY_VALUE_PAIR = /^([^=:,]{1,60})[=:,](.*)$/;
-const MAX_LINE_LENGTH = 4000;
+/** Quotes around a semicolon are kept for `splitTextList`. */
+const QUOTED_VALUE = /^"([^";]*)"$/;
+const MAX_VALUE_LENGTH = 4000;
 
 /** The key-value pairs of a slicer file. Keys are lowercase, and may repeat. */
 export class Metadata {
   private readonly valuesByKey = new Map<string, string[]>();
 
   addValue(key: string, value: string): void {
-    if (value.trim() === '') {
+    const normalizedValue = value.trim().slice(0, MAX_VALUE_LENGTH).replace(QUOTED_VALUE, '$1');
+    if (normalizedValue === '') {
       return;
     }
     const normalizedKey = key.trim().toLowerCase().replace(/\s+/g, ' ');
     const values = this.valuesByKey.get(normalizedKey) ?? [];
-    values.push(value.trim().slice(0, MAX_LINE_LENGTH));
+    values.push(normalizedValue);
     this.valuesByKey.set(normalizedKey, values);
   }
 

@@ -93,6 +93,11 @@ test('an SL1 yields a resin print', async () => {
   });
 });
 
+test('an SL1 may quote its values', async () => {
+  const { plates } = await readZip({ 'config.ini': 'printTime = "60"\nusedMaterial = "2.5"' });
+  expect(plates).toMatchObject([{ seconds: 60, filaments: [{ volumeCm3: 2.5 }] }]);
+});
+
 test('a zip of unrelated files is refused as unreadable', async () => {
   await expect(readZip({ 'notes.txt': 'hello' })).rejects.toThrow('slicer:errors.unreadable');
 });
