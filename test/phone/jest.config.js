@@ -22,6 +22,8 @@ module.exports = {
   rootDir: '../..',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Animation timers would otherwise update components outside act().
+  fakeTimers: { enableGlobally: true },
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   // Node's resolution selects the CommonJS build, which saves transpiling every icon.

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { createCloud } from '@/api/createCloud';
 import { i18next } from '@/i18n';
 import { TABS } from '@/navigation/destinations';
 import { linking } from '@/navigation/linking';
 import { ROUTES } from '@/navigation/routes';
 import { generateWorkshop } from '../../dev/workshops/generate';
-import { launchApp } from './support/phoneApp';
+import { launchApp, services } from './support/phoneApp';
+
+// The sign-in and sync routes exist only with this service. This one is always offline.
+services.cloud = createCloud('https://layerworth.invalid', () =>
+  Promise.reject(new Error('offline')),
+);
 
 const sampleRows = generateWorkshop('sample', 1, Date.now());
 

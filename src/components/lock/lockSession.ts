@@ -17,6 +17,10 @@ export function useLockInBackground(): void {
         setUnlocked(false);
       }
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can destroy the activity and keep this module's state in memory.
+      setUnlocked(false);
+    };
   }, []);
 }
