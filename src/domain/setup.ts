@@ -17,12 +17,21 @@ export function listCompletedSetupSteps(records: Records): SetupStep[] {
   return SETUP_STEPS.filter(step => isCompleted[step]);
 }
 
-/** True until the workshop has an order, a print timer, a use of stock or a low item. */
-export function isNewWorkshop(records: Records): boolean {
+function hasActivity(records: Records): boolean {
   return (
-    records.all('order').length === 0 &&
-    records.all('printJob').length === 0 &&
-    records.all('entry').every(entry => entry.type === 'receipt') &&
-    listLowStockItems(records).length === 0
+    records.all('order').length > 0 ||
+    records.all('printJob').length > 0 ||
+    records.all('entry').some(entry => entry.type !== 'receipt') ||
+    listLowStockItems(records).length > 0
   );
+}
+
+/** True until the workshop has activity to report, or is set up and has a calculation. */
+export function isNewWorkshop(records: Records): boolean {
+  if (hasActivity(records)) {
+    return false;
+  }
+  const isSetUp = listCompletedSetupSteps(records).length === SETUP_STEPS.length;
+  const hasCalculation = records.all('draft').length > 0 || records.all('template').length > 0;
+  return !(isSetUp && hasCalculation);
 }
