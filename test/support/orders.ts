@@ -6,7 +6,7 @@ export const MARKUP_NAME = '<img src=x onerror=alert(1)>';
 export const KEYCHAIN_SOURCE = { kind: 'template', id: 'keychain' };
 
 /** One keychain costs 2.00 in PLA and 0.36 in wear, and sells for 10.00. */
-export const createKeychainTemplate = (fields = {}) =>
+const createKeychainTemplate = (fields = {}) =>
   create('template', 'keychain', {
     ...blankCalculation(),
     name: 'Keychain',
