@@ -41,8 +41,16 @@ service cloud.firestore {
           .data.fields;
       }
 
+      // Mirrors `assertVerifiedCaller` in functions/src/callable.ts.
+      function isVerified() {
+        let token = request.auth.token;
+        return 'email' in token ? token.get('email_verified', false) : 'phone_number' in token;
+      }
+
       function isActiveMember() {
-        return request.auth != null && getFields('member', request.auth.uid).status == 'active';
+        return request.auth != null
+          && isVerified()
+          && getFields('member', request.auth.uid).status == 'active';
       }
 
       function getAllSections() {

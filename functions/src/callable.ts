@@ -1,4 +1,5 @@
 import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
+import { Refusal } from '@/domain/refusal';
 import type { Callable } from '@/domain/server/callable';
 import { convertToHttpsError } from './errors';
 
@@ -56,14 +57,31 @@ export function createPublicCallable<Request, Response>(
   return { [callable.name]: onCall(handleCall) };
 }
 
-/** Returns `{ [callable.name]: function }` for a callable that rejects signed-out callers. */
-export function createCallable<Request, Response>(
+/**
+ * Google sign-in takes over an unverified password account under the same user id, and that
+ * account's last token stays valid for up to an hour. So membership alone must not grant access.
+ */
+export function assertVerifiedCaller({ email, isEmailVerified, phoneNumber }: Caller): void {
+  const isVerified = email === null ? phoneNumber !== null : isEmailVerified;
+  if (!isVerified) {
+    throw new Refusal('signIn:errors.unverifiedEmail');
+  }
+}
+
+/**
+ * Returns `{ [callable.name]: function }` for a callable that rejects signed-out callers,
+ * and also unverified ones if the request has a `workshopId`.
+ */
+export function createCallable<Request extends object, Response>(
   callable: Callable<Request, Response>,
   handleRequest: (request: Request, context: CallContext) => Promise<NoInfer<Response>>,
 ) {
   return createPublicCallable(callable, (request, { caller, ...context }) => {
     if (!caller) {
       throw new HttpsError('unauthenticated', `${callable.name} requires a signed-in caller`);
+    }
+    if ('workshopId' in request) {
+      assertVerifiedCaller(caller);
     }
     return handleRequest(request, { ...context, caller });
   });

@@ -41,7 +41,7 @@ test('an invited operator sees money only once it is granted, and loses the work
     await choose(ownerPage, 'Role', 'Operator');
     await button(ownerPage, 'Send invitation').click();
     await expect(ownerPage.getByRole('dialog')).toBeHidden();
-    await expect(ownerPage.getByText('Invited', { exact: true })).toBeVisible();
+    await expect(ownerPage.getByText('Operator · Invited until')).toBeVisible();
   });
 
   await test.step('the operator joins by e-mailed code and sees no money', async () => {

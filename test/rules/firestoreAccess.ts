@@ -15,7 +15,8 @@ export async function connectClients() {
   return {
     getFirestore(user) {
       if (!clients.has(user)) {
-        clients.set(user, environment.authenticatedContext(user.userId).firestore());
+        const claims = { email: user.email, email_verified: user.emailVerified ?? true };
+        clients.set(user, environment.authenticatedContext(user.userId, claims).firestore());
       }
       return clients.get(user);
     },

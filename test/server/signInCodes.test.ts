@@ -172,12 +172,13 @@ describe('an unverified password account', () => {
     const request = callFunction(unverifiedUser, START_PASSKEY_REGISTRATION);
     await expect(request).rejects.toThrow('unverifiedEmail');
   });
+});
 
-  test('cannot use its old token after a provider has verified the address', async () => {
-    const { userId, email } = await createUser({ emailVerified: true });
-    const request = readVerifiedUser(auth, { userId, email, isEmailVerified: false });
-    await expect(request).rejects.toThrow('staleSession');
-  });
+test('the token of a deleted account is rejected', async () => {
+  const { userId, email } = await createUser();
+  await auth.deleteUser(userId);
+  const request = readVerifiedUser(auth, { userId, email, isEmailVerified: true });
+  await expect(request).rejects.toThrow('staleSession');
 });
 
 describe('a linked phone number', () => {

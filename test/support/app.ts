@@ -55,7 +55,11 @@ export async function choose(page, label, option) {
 
 /** Serious axe findings, and controls smaller than a thumb. */
 export async function accessFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).exclude('#dev-panel').analyze();
+  // react-native-web removes the dialog role from a modal that another modal covers.
+  const { violations } = await new AxeBuilder({ page })
+    .exclude('#dev-panel')
+    .exclude('[aria-modal]:not([role])')
+    .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 160)}`));

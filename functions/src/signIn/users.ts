@@ -1,6 +1,6 @@
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 import { Refusal } from '@/domain/refusal';
-import type { Caller } from '../callable';
+import { assertVerifiedCaller, type Caller } from '../callable';
 import { deleteAccount } from '../deletion/deleteAccount';
 import type { Server } from '../services';
 
@@ -24,12 +24,8 @@ export async function readCurrentUser(auth: Auth, caller: Caller): Promise<UserR
 
 /** Requires a verified e-mail address or, for an account with no address, a phone number. */
 export async function readVerifiedUser(auth: Auth, caller: Caller): Promise<UserRecord> {
-  const user = await readCurrentUser(auth, caller);
-  const isVerified = user.email ? user.emailVerified : Boolean(user.phoneNumber);
-  if (!isVerified) {
-    throw new Refusal('signIn:errors.unverifiedEmail');
-  }
-  return user;
+  assertVerifiedCaller(caller);
+  return readCurrentUser(auth, caller);
 }
 
 /**

@@ -26,6 +26,7 @@ export function SubscriptionWatcher() {
     queryKey: ['missedPurchase', user?.uid, serverPlan],
     queryFn: redeemMissedPurchase,
     enabled: isAppActive && memberships !== null,
+    gcTime: 0,
   });
   return null;
 }

@@ -1,3 +1,4 @@
+import { Mail } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import type { Row } from '@/domain/records/kinds';
 import { getMemberName } from '@/domain/team/members';
@@ -5,7 +6,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormat } from '@/hooks/useFormat';
 import { useReplicaValue } from '@/hooks/useReplica';
 import { ClientAvatar } from '../clients/ClientAvatar';
-import { Badge, ListRow } from '../common';
+import { ListRow } from '../common';
 import type { Role } from './useRoles';
 
 interface Props {
@@ -21,25 +22,28 @@ export function MemberRow({ member, role, onPress }: Props) {
   const isSelf = useReplicaValue(replica => replica.state.link?.userId === member.id);
   const isEditable = !isSelf && role?.isManageable === true;
   const name = getMemberName(member);
+  const handlePress = isEditable ? onPress : undefined;
   const { expiresAt } = member;
-  const rowProps = {
-    title: isSelf ? t('members.you', { name }) : name,
-    subtitle: role?.name,
-    start: <ClientAvatar name={name} />,
-    onPress: isEditable ? onPress : undefined,
-  };
 
   if (expiresAt === undefined) {
-    return <ListRow {...rowProps} />;
+    return (
+      <ListRow
+        title={isSelf ? t('members.you', { name }) : name}
+        subtitle={role?.name}
+        start={<ClientAvatar name={name} />}
+        onPress={handlePress}
+      />
+    );
   }
-  if (now >= expiresAt) {
-    return <ListRow {...rowProps} end={<Badge tone="warning" label={t('invite.expired')} />} />;
-  }
+  const isExpired = now >= expiresAt;
+  const values = { role: role?.name, date: format.date(expiresAt) };
   return (
     <ListRow
-      {...rowProps}
-      subtitle={t('invite.expires', { role: role?.name, date: format.date(expiresAt) })}
-      end={<Badge tone="info" label={t('invite.pending')} />}
+      icon={Mail}
+      tone={isExpired ? 'warning' : 'quiet'}
+      title={name}
+      subtitle={t(isExpired ? 'invite.expired' : 'invite.pending', values)}
+      onPress={handlePress}
     />
   );
 }
