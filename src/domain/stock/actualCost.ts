@@ -2,7 +2,7 @@ import { exact, sumIfKnown, type Exact } from '../numbers/exact';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { filterConsumption, type Entry } from './entry';
-import { getMovement, getStock, sumOtherProductionCosts } from './getStock';
+import { getMovement, getStock, listMovementsInRange, sumOtherProductionCosts } from './getStock';
 import { isUnassigned, listLiveDeductions, listPendingDeductions } from './pendingDeductions';
 
 type OrderLine = Row<'orderLine'>;
@@ -91,8 +91,8 @@ export function calculateWasteOutsideOrders(
 ): Exact | null {
   const costs: (Exact | null)[] = [];
   for (const item of records.all('item')) {
-    for (const { entry, taken } of getStock(records, item.id).movements) {
-      if (taken && entry.at >= from && entry.at < to && isWasteOutsideOrders(records, entry)) {
+    for (const { entry, taken } of listMovementsInRange(getStock(records, item.id), from, to)) {
+      if (taken && isWasteOutsideOrders(records, entry)) {
         costs.push(taken.cost);
       }
     }

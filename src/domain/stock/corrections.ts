@@ -1,4 +1,5 @@
-import type { Decimal } from '../numbers/exact';
+import { exact, type Decimal } from '../numbers/exact';
+import { RULES } from '../numbers/rules';
 import { update, type Action } from '../records/change';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
@@ -22,13 +23,29 @@ function requireEntry(records: Records, entryId: string): Entry {
   return entry;
 }
 
-export function correctEntry(entryId: string, { day, ...fields }: Correction): Action {
+/** If `qty` is a whole number of the receipt's packs, the pack count was wrong, not their size. */
+function calculateCorrectedPackCount(entry: Entry, qty: Decimal): number | undefined {
+  if (entry.packCount === undefined) {
+    return undefined;
+  }
+  const packCount = exact(qty).times(entry.packCount).over(entry.qty).toNumber();
+  // Ten times the quantity or more is a digit missing from the pack size, such as 100 g for 1000 g.
+  const maxPackCount = Math.min(entry.packCount * 10 - 1, RULES.count.max);
+  const isPlausible = Number.isInteger(packCount) && packCount >= 1 && packCount <= maxPackCount;
+  return isPlausible ? packCount : entry.packCount;
+}
+
+export function correctEntry(entryId: string, { day, ...values }: Correction): Action {
   return ({ records, now }) => {
     const entry = requireEntry(records, entryId);
-    if (day === undefined) {
-      return [update('entry', entryId, fields)];
+    const fields: Partial<Entry> = { ...values };
+    if (day !== undefined) {
+      fields.at = resolveEntryTime(entry.type, day, now);
     }
-    return [update('entry', entryId, { ...fields, at: resolveEntryTime(entry.type, day, now) })];
+    if (values.qty !== undefined) {
+      fields.packCount = calculateCorrectedPackCount(entry, values.qty);
+    }
+    return [update('entry', entryId, fields)];
   };
 }
 

@@ -20,16 +20,34 @@ const stockCache = new WeakMap<
   ProductionHistory,
   { stock: ItemStock; componentStocks: StocksByItemId }
 >();
-const movementIndexCache = new WeakMap<ItemStock, Map<string, ItemMovement>>();
 
-/** Returns undefined if `entryId` is voided or belongs to another item. */
-export function findMovement(stock: ItemStock, entryId: string): ItemMovement | undefined {
-  let index = movementIndexCache.get(stock);
-  if (!index) {
-    index = new Map(stock.movements.map(movement => [movement.entry.id, movement]));
-    movementIndexCache.set(stock, index);
+/** Binary search: returns the index of the first movement at or after `timestamp`. */
+function findMovementIndex({ movements }: ItemStock, timestamp: number): number {
+  let low = 0;
+  let high = movements.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const movement = movements[middle];
+    if (movement && movement.entry.at < timestamp) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
-  return index.get(entryId);
+  return low;
+}
+
+/** Returns the movements whose timestamp is in [`from`, `to`). */
+export function listMovementsInRange(stock: ItemStock, from: number, to: number): ItemMovement[] {
+  return stock.movements.slice(findMovementIndex(stock, from), findMovementIndex(stock, to));
+}
+
+/** Returns undefined if the entry is voided or belongs to another item. */
+export function findMovement(
+  stock: ItemStock,
+  { id, at }: Pick<Entry, 'id' | 'at'>,
+): ItemMovement | undefined {
+  return listMovementsInRange(stock, at, at + 1).find(movement => movement.entry.id === id);
 }
 
 /** The production costs in `cost` that the ledger does not record. */
@@ -42,7 +60,7 @@ export function sumOtherProductionCosts(cost: QuotedCost): Exact {
 function calculateRunCost(run: ProductionRun, componentStocks: StocksByItemId): ReceiptCost | null {
   const takings = filterConsumption(run.linkedEntries).map(entry => {
     const stock = componentStocks.get(entry.itemId);
-    return stock ? findMovement(stock, entry.id)?.taken : null;
+    return stock ? findMovement(stock, entry)?.taken : null;
   });
   const componentCost = sumIfKnown(takings.map(taking => taking?.cost));
   if (!componentCost || !run.production?.cost) {
@@ -93,5 +111,5 @@ export function getStock(records: Records, itemId: string): ItemStock {
 
 /** Returns undefined if `entry` is voided. */
 export function getMovement(records: Records, entry: Entry): ItemMovement | undefined {
-  return findMovement(getStock(records, entry.itemId), entry.id);
+  return findMovement(getStock(records, entry.itemId), entry);
 }

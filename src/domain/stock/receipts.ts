@@ -93,7 +93,8 @@ export function calculateQtyOnOtherSpools(stock: ItemStock): Exact {
   if (!lotInUse) {
     return ZERO;
   }
-  const findLotEntry = (lot: Lot) => findMovement(stock, lot.batch.entryId)?.entry;
+  const findLotEntry = ({ batch }: Lot) =>
+    findMovement(stock, { id: batch.entryId, at: batch.at })?.entry;
   const spoolSize = lotInUse.batch.size.over(findLotEntry(lotInUse)?.packCount ?? 1);
   const fullSpoolCount = qtyLeftIn(lotInUse).over(spoolSize).ceil().minus(1);
   // The gain of an earlier count is a batch, but not a spool of its own.

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sum, sumIfKnown, ZERO, type Exact } from '../numbers/exact';
 import type { Records } from '../records/records';
-import { getStock, type ItemStock } from './getStock';
+import { getStock, listMovementsInRange, type ItemStock } from './getStock';
 import type { Item } from './items';
 import { isLowStock } from './lowStock';
 import { qtyLeftIn, type Batch } from './queue';
@@ -27,9 +27,9 @@ function calculateAverageCost({ lots, qtyLeft }: ItemStock): Exact | null {
 /** Returns the mean daily use and waste, count losses included, of the 30 days before `now`. */
 export function calculateDailyUsage(stock: ItemStock, now: number): Exact {
   const windowStart = now - USAGE_WINDOW_DAYS * millisecondsInDay;
-  const quantities = stock.movements
-    .filter(({ entry }) => entry.at > windowStart)
-    .map(({ taken }) => taken?.qty ?? ZERO);
+  const quantities = listMovementsInRange(stock, windowStart, Infinity).map(
+    ({ taken }) => taken?.qty ?? ZERO,
+  );
   return sum(quantities).over(USAGE_WINDOW_DAYS);
 }
 

@@ -1,9 +1,11 @@
 import { dayOf } from '@/domain/days';
+import { correctEntry } from '@/domain/stock/corrections';
 import { getStock } from '@/domain/stock/getStock';
 import { getDefaultDensity } from '@/domain/stock/materials';
 import {
   calculateQtyOnOtherSpools,
   calculateReceiptQty,
+  findLastPackSize,
   findUnpricedReceipt,
   receiveStock,
 } from '@/domain/stock/receipts';
@@ -28,6 +30,22 @@ test('a receipt is spools × net weight, for the total paid plus shipping', asyn
   );
   expect([getQtyLeft(replica), getValueLeft(replica)]).toEqual(['2250', '58.99']);
 });
+
+test.each([
+  [3, '3000', '2000', '1000'],
+  [2, '2000', '1500', '750'],
+  [1, '100', '1000', '1000'],
+])(
+  '%i spools corrected from %s g to %s g weigh %s g each',
+  async (packCount, qty, correctedQty, expectedSize) => {
+    const replica = await openStockReplica([
+      item('pla'),
+      entry('spools', 'pla', 'receipt', qty, { packCount }),
+    ]);
+    await replica.commit(correctEntry('spools', { qty: correctedQty }));
+    expect(findLastPackSize(getStock(replica.records, 'pla'))).toBe(expectedSize);
+  },
+);
 
 test('1 kg of resin at density 1.21 is 826 ml', () => {
   const qty = calculateReceiptQty({ packCount: '1', packSize: '1000', density: '1.21' });
