@@ -156,3 +156,20 @@ test('the client screens are accessible', async ({ page }) => {
   await button(page, 'Edit client').click();
   expect(await accessFaults(page)).toEqual([]);
 });
+
+test('the client field suggests a client while a phone number is typed', async ({ page }) => {
+  await page.goto('/orders/new');
+  await seed(page, CLIENTS);
+  await field(page, 'Client').fill('200-555');
+
+  await expect(getClientRows(page)).toHaveText([/Café Grün/]);
+});
+
+test('the client field adds an unknown name and selects it', async ({ page }) => {
+  await page.goto('/orders/new');
+  await field(page, 'Client').fill('Drone Shop');
+  await button(page, 'Add “Drone Shop” as a new client').click();
+  await button(page, 'Save').click();
+
+  await expect(button(page, 'Remove Drone Shop as the client')).toBeVisible();
+});

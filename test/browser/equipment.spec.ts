@@ -121,3 +121,12 @@ test('the equipment screens are accessible', async ({ page }) => {
   await button(page, 'Mine is not listed').click();
   expect(await accessFaults(page)).toEqual([]);
 });
+
+test('the printer field offers neither archived printers nor other machines', async ({ page }) => {
+  await openFromMore(page, 'Equipment', [...WORKSHOP, printer('old', { archived: true })]);
+  await button(page, /^Prusa MK4/).click();
+  await button(page, 'Start print timer').click();
+  await button(page, 'Printer: Prusa MK4').click();
+
+  await expect(page.getByRole('radio')).toHaveText([/^Prusa MK4/]);
+});

@@ -1,6 +1,7 @@
 import { BUILT_IN_ROLES } from '@/domain/access/sections';
 import { create } from '@/domain/records/change';
 import { lockPreference } from '@/store/lockPreference';
+import { SET_ASIDE_PREFIX } from '@/store/storage/values';
 import { accessFaults, button, expect, field, seed, test } from '../support/app';
 import { loadWorkshopAsMember } from '../support/memberView';
 import { getVisibleText } from '../support/office';
@@ -117,4 +118,22 @@ test('Home is accessible on first run and in a working workshop', async ({ page 
   expect(await accessFaults(page)).toEqual([]);
   await openWorkingHome(page);
   expect(await accessFaults(page)).toEqual([]);
+});
+
+test("a storekeeper's Home lists the low items", async ({ page }) => {
+  await page.goto('/');
+  await loadWorkshopAsMember(page, BUILT_IN_ROLES.storekeeper);
+  await seed(page, [item('abs', { name: 'ABS offcuts', minQty: '500' })]);
+
+  await expect(page.getByTestId('stock-item').first()).toContainText('ABS offcuts');
+});
+
+test('Home reports records that could not be read', async ({ page }) => {
+  await page.goto('/');
+  await page.evaluate(async key => {
+    await (await window.layerworth).services.device.storage.setMany({ [key]: '[{"id":' });
+  }, `${SET_ASIDE_PREFIX}1/client/0`);
+  await page.reload();
+
+  await expect(page.getByRole('alert')).toContainText('could not be read');
 });

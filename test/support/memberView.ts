@@ -8,9 +8,9 @@ export async function loadWorkshopAsMember(page, access) {
   const rows = generateWorkshop('sample', 1, Date.now())
     .map(({ kind, row }) => ({ kind, row: visibleRow(link, kind, row) }))
     .filter(({ row }) => row !== undefined);
-  await page.evaluate(async workshop => (await window.layerworth).workshops.add(workshop), {
-    account: null,
-    rows,
-    state: { plan: 'webTeam', link },
-  });
+  const memberWorkshop = { account: null, rows, state: { plan: 'webTeam', link } };
+  await page.evaluate(async workshop => {
+    const { workshops } = await window.layerworth;
+    await workshops.add(workshop, workshops.current.getState().activeId);
+  }, memberWorkshop);
 }

@@ -2,6 +2,7 @@ import { Pencil } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { Card, IconButton, Stack, Stat, Text } from '@/components/common';
+import { useFormatAmount } from '@/components/finance/useFormatAmount';
 import { calculateAmountDue } from '@/domain/clients/clientOrders';
 import type { Row } from '@/domain/records/kinds';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,6 +20,7 @@ interface Props {
 export function ClientSummary({ client, orderCount, onEdit }: Props) {
   const { t } = useTranslation('clients');
   const format = useFormat();
+  const formatAmount = useFormatAmount();
   const { seeMoney } = useAccess();
   const amountDue = useRecords(records => calculateAmountDue(records, client.id), [client.id]);
   return (
@@ -45,11 +47,11 @@ export function ClientSummary({ client, orderCount, onEdit }: Props) {
           <Divider />
           <Stack row wrap>
             <Stat label={t('page.orders')} value={format.number(orderCount)} />
-            {seeMoney && amountDue !== null && (
+            {seeMoney && (
               <Stat
                 label={t('page.amountDue')}
-                value={format.formatStoredAmount(amountDue)}
-                tone={amountDue.isPositive() ? 'warning' : undefined}
+                value={formatAmount(amountDue)}
+                tone={amountDue?.isPositive() ? 'warning' : undefined}
               />
             )}
           </Stack>

@@ -40,29 +40,29 @@ export function TrendTable({ months, now }: { months: readonly TrendMonth[]; now
         <Text variant="caps" tone="quiet" style={styles.monthColumn}>
           {t('period.month')}
         </Text>
-        <Text variant="caps" tone="quiet" align="right" grow>
+        <Text variant="caps" tone="quiet" align="right" style={styles.amountColumn}>
           {t('revenue')}
         </Text>
-        <Text variant="caps" tone="quiet" align="right" grow>
+        <Text variant="caps" tone="quiet" align="right" style={styles.amountColumn}>
           {t('profit')}
         </Text>
       </Stack>
       {[...months].reverse().map(month => (
-        <Stack key={month.period.from} accessible row gap="sm" testID="trend-month">
+        <Stack key={month.period.from} accessible row wrap gap="sm" testID="trend-month">
           <Stack row wrap gap="none" style={styles.monthColumn}>
             <Text variant="label" style={styles.monthName}>
               {format.date(month.period.from, 'shortMonth')}
             </Text>
             {renderChange(month)}
           </Stack>
-          <Text variant="label" align="right" grow>
+          <Text variant="label" align="right" style={styles.amountColumn}>
             {formatAmount(month.revenue)}
           </Text>
           <Text
             variant="label"
             tone={month.profit?.isNegative() ? 'danger' : undefined}
             align="right"
-            grow
+            style={styles.amountColumn}
           >
             {formatAmount(month.profit)}
           </Text>
@@ -74,5 +74,7 @@ export function TrendTable({ months, now }: { months: readonly TrendMonth[]; now
 
 const styles = StyleSheet.create({
   monthColumn: { width: '30%' },
+  // A longer amount widens its cell, so that it never breaks between digits.
+  amountColumn: { minWidth: '31%', flexGrow: 1 },
   monthName: { minWidth: 40 },
 });

@@ -9,6 +9,7 @@ import { useIsLockEnabled } from '@/hooks/useIsLockEnabled';
 import { useRecords } from '@/hooks/useRecords';
 import { useOpenRoutes } from '@/navigation/openRoutes';
 import { HomeActions } from './HomeActions';
+import { LowStockItems } from './LowStockItems';
 import { LowStockTile } from './LowStockTile';
 import { OrdersInProgress } from './OrdersInProgress';
 import { OrdersTile } from './OrdersTile';
@@ -65,7 +66,12 @@ export function Dashboard() {
           {hasTimers && <RunningTimers now={now} />}
         </>
       }
-      end={hasOrders && <OrdersInProgress />}
+      end={
+        <>
+          {hasOrders && <OrdersInProgress />}
+          {!hasOrders && hasStock && <LowStockItems now={now} />}
+        </>
+      }
     />
   );
 }
