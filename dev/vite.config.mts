@@ -10,6 +10,8 @@ export default defineConfig({
   cacheDir: '../../build/vite',
   envPrefix: ['VITE_', 'PORT_OFFSET'],
   plugins: [reactNativeWeb()],
+  // Relative to `root`, unlike the build's inputs. A dependency that the scan misses reloads the page.
+  optimizeDeps: { entries: ['index.html', 'order/index.html'] },
   server: {
     // Stands in for the Hosting rewrite in firebase.json. `vite preview` inherits it.
     proxy: {

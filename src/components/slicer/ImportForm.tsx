@@ -31,7 +31,7 @@ export function ImportForm({ file, draftId }: { file: LoadedFile; draftId: strin
   const meshes = listMeshes(summary);
   const isMesh = meshes.length > 0;
 
-  function handleValidityChange(isInvalid: boolean) {
+  function handleInvalidChange(isInvalid: boolean) {
     setInvalidFieldCount(count => count + (isInvalid ? 1 : -1));
   }
 
@@ -73,7 +73,7 @@ export function ImportForm({ file, draftId }: { file: LoadedFile; draftId: strin
             tech={preview.tech}
             infillPct={file.infillPct}
             onTechChange={form.setTech}
-            onValidityChange={handleValidityChange}
+            onInvalidChange={handleInvalidChange}
           />
         </>
       )}
@@ -84,7 +84,7 @@ export function ImportForm({ file, draftId }: { file: LoadedFile; draftId: strin
         printerName={file.content.printerName}
         onPrinterChange={form.setPrinterId}
         onSecondsChange={form.setSeconds}
-        onValidityChange={handleValidityChange}
+        onInvalidChange={handleInvalidChange}
       />
       {preview.lines.map(line => (
         <MaterialCard
@@ -94,7 +94,7 @@ export function ImportForm({ file, draftId }: { file: LoadedFile; draftId: strin
           showSlot={preview.lines.length > 1}
           onItemChange={itemId => form.setItemId(line.filament.slot, itemId)}
           onQuantityChange={qty => form.setQuantity(line.filament.slot, qty)}
-          onValidityChange={handleValidityChange}
+          onInvalidChange={handleInvalidChange}
         />
       ))}
       {summary.filaments.some(isDiameterAssumed) && <DiameterCard />}

@@ -6,11 +6,11 @@ import { RULES } from '@/domain/numbers/rules';
 
 interface Props {
   value: Decimal | null;
-  onValidityChange(isInvalid: boolean): void;
+  onInvalidChange(isInvalid: boolean): void;
 }
 
 /** Edits the loaded file's infill, which the preview and the viewer share. Belongs in a row. */
-export function InfillField({ value, onValidityChange }: Props) {
+export function InfillField({ value, onInvalidChange }: Props) {
   const { t } = useTranslation('slicer');
   return (
     <NumberField
@@ -20,7 +20,7 @@ export function InfillField({ value, onValidityChange }: Props) {
       value={value}
       error={value === null ? t('mesh.infillMissing') : undefined}
       onChange={infillPct => updateLoadedFile({ infillPct })}
-      onFaulty={onValidityChange}
+      onFaulty={onInvalidChange}
     />
   );
 }

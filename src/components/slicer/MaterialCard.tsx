@@ -17,7 +17,7 @@ interface Props {
   showSlot: boolean;
   onItemChange(itemId: string): void;
   onQuantityChange(qty: Decimal | null): void;
-  onValidityChange(isInvalid: boolean): void;
+  onInvalidChange(isInvalid: boolean): void;
 }
 
 export function MaterialCard({
@@ -26,7 +26,7 @@ export function MaterialCard({
   showSlot,
   onItemChange,
   onQuantityChange,
-  onValidityChange,
+  onInvalidChange,
 }: Props) {
   const { t } = useTranslation('slicer');
   const hint = useQuantityHint(line);
@@ -61,7 +61,7 @@ export function MaterialCard({
             rule={RULES[unit]}
             value={line.qty}
             onChange={onQuantityChange}
-            onFaulty={onValidityChange}
+            onFaulty={onInvalidChange}
           />
         </View>
       </Stack>

@@ -11,10 +11,10 @@ interface Props {
   tech: Tech;
   infillPct: Decimal | null;
   onTechChange(tech: Tech): void;
-  onValidityChange(isInvalid: boolean): void;
+  onInvalidChange(isInvalid: boolean): void;
 }
 
-export function MeshCard({ tech, infillPct, onTechChange, onValidityChange }: Props) {
+export function MeshCard({ tech, infillPct, onTechChange, onInvalidChange }: Props) {
   const { t } = useTranslation('slicer');
   const navigation = useNavigation();
   const options = TECHS.map(value => ({ value, label: t(`tech.${value}`) }));
@@ -22,7 +22,7 @@ export function MeshCard({ tech, infillPct, onTechChange, onValidityChange }: Pr
     <Card>
       <Segmented label={t('tech.label')} options={options} value={tech} onChange={onTechChange} />
       <Stack row>
-        {tech === 'fdm' && <InfillField value={infillPct} onValidityChange={onValidityChange} />}
+        {tech === 'fdm' && <InfillField value={infillPct} onInvalidChange={onInvalidChange} />}
         <FieldFrame grow label={t('mesh.model')}>
           <Button
             icon={Rotate3d}

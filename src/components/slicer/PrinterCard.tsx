@@ -12,7 +12,7 @@ interface Props {
   printerName: string | null;
   onPrinterChange(printerId: string): void;
   onSecondsChange(seconds: Decimal | null): void;
-  onValidityChange(isInvalid: boolean): void;
+  onInvalidChange(isInvalid: boolean): void;
 }
 
 export function PrinterCard({
@@ -20,7 +20,7 @@ export function PrinterCard({
   printerName,
   onPrinterChange,
   onSecondsChange,
-  onValidityChange,
+  onInvalidChange,
 }: Props) {
   const { t } = useTranslation('slicer');
   return (
@@ -46,7 +46,7 @@ export function PrinterCard({
         placeholder={t('timeExample')}
         value={preview.seconds}
         onChange={onSecondsChange}
-        onFaulty={onValidityChange}
+        onFaulty={onInvalidChange}
       />
     </Card>
   );

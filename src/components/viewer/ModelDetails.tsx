@@ -77,7 +77,7 @@ export function ModelDetails({ file, summary, onSend }: Props) {
       </Stack>
       <MeshWarnings meshes={meshes} />
       <Stack row gap="xl" align="flex-start">
-        <InfillField value={file.infillPct} onValidityChange={setIsInfillInvalid} />
+        <InfillField value={file.infillPct} onInvalidChange={setIsInfillInvalid} />
         <Stack gap="none" grow>
           <Figure
             label={t('slicer:estimatedQuantity.g')}

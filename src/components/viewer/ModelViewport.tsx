@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, Loading, Stack } from '@/components/common';
 import { useServices } from '@/contexts/appContext';
 import { mergeBounds, type Mesh } from '@/domain/mesh/mesh';
-import { space, usePalette } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
 
 const ZOOM = { factor: 1.4, minLevel: -2, maxLevel: 6 };
 
@@ -14,7 +14,7 @@ const ZOOM = { factor: 1.4, minLevel: -2, maxLevel: 6 };
 export function ModelViewport({ meshes }: { meshes: readonly Mesh[] }) {
   const { t } = useTranslation('viewer');
   const { ModelCanvas } = useServices();
-  const { page, fieldBorder, accent } = usePalette();
+  const { page, card, border, fieldBorder, accent } = usePalette();
   const [zoomLevel, setZoomLevel] = useState(0);
   const [resetCount, setResetCount] = useState(0);
   const [hasError, setHasError] = useState(false);
@@ -59,22 +59,24 @@ export function ModelViewport({ meshes }: { meshes: readonly Mesh[] }) {
           </Suspense>
         </ErrorBoundary>
       </View>
-      <Stack row gap="sm" style={styles.controls}>
+      <Stack
+        row
+        gap="none"
+        style={[styles.controls, { backgroundColor: card, borderColor: border }]}
+      >
         <IconButton
-          variant="raised"
           icon={Minus}
           label={t('zoomOut')}
           disabled={zoomLevel <= ZOOM.minLevel}
           onPress={() => setZoomLevel(zoomLevel - 1)}
         />
         <IconButton
-          variant="raised"
           icon={Plus}
           label={t('zoomIn')}
           disabled={zoomLevel >= ZOOM.maxLevel}
           onPress={() => setZoomLevel(zoomLevel + 1)}
         />
-        <IconButton variant="raised" icon={Maximize} label={t('resetView')} onPress={handleReset} />
+        <IconButton icon={Maximize} label={t('resetView')} onPress={handleReset} />
       </Stack>
     </View>
   );
@@ -82,5 +84,11 @@ export function ModelViewport({ meshes }: { meshes: readonly Mesh[] }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, minHeight: 96, overflow: 'hidden' },
-  controls: { position: 'absolute', right: space.md, bottom: space.md },
+  controls: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
 });
