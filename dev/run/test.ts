@@ -1,3 +1,4 @@
+import { clearFirestore } from '../server/admin';
 import { startEmulators, type Emulators } from './emulators';
 import { getPortOffset } from './ports';
 import { runJest, runPlaywright, type TestCounts } from './testRunners';
@@ -19,6 +20,7 @@ async function runSuite(name: string, args: string[], emulators: Emulators): Pro
   }
   if (name !== 'unit') {
     await emulators.waitUntilReady();
+    await clearFirestore();
   }
   return runTests(args);
 }

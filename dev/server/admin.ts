@@ -23,20 +23,13 @@ export function getAdminFirestore(): Firestore {
   return getFirestore(getAdminApp());
 }
 
-async function sendEmulatorRequest(method: string, port: number, path: string): Promise<void> {
-  const response = await fetch(`http://${HOST}:${port}${path}`, { method });
-  if (!response.ok) {
-    throw new Error(`${method} ${path} returned status ${response.status}`);
-  }
-}
-
-export function setTriggersEnabled(isEnabled: boolean): Promise<void> {
-  const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
-  return sendEmulatorRequest('PUT', getPort('hub'), `/functions/${action}`);
-}
-
 /** Deletes every document. The emulator's queries slow down as documents accumulate. */
-export function clearFirestore(): Promise<void> {
+export async function clearFirestore(): Promise<void> {
   const path = `/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-  return sendEmulatorRequest('DELETE', getPort('firestore'), path);
+  const response = await fetch(`http://${HOST}:${getPort('firestore')}${path}`, {
+    method: 'DELETE',
+  });
+  if (!response.ok) {
+    throw new Error(`DELETE ${path} returned status ${response.status}`);
+  }
 }

@@ -8,6 +8,14 @@ export function signIn(page, { email, password }) {
   );
 }
 
+/** Saves `changes` as one user action. Unlike `seed`, it is not a bulk write. */
+export function saveChanges(page, changes) {
+  return page.evaluate(
+    async list => (await window.layerworth).workshops.replica.commit(() => list),
+    changes,
+  );
+}
+
 /** Waits until the open workshop has completed a pull and its outbox is empty. */
 export async function waitUntilSynced(page) {
   const isSynced = () =>

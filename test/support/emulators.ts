@@ -21,6 +21,14 @@ async function fetchIdToken({ email, password }) {
   return idToken;
 }
 
+/** Returns the link in the Auth emulator's last mail of `requestType` to `email`, if any. */
+export async function findAuthLink(email, requestType) {
+  const url = `http://${HOST}:${getPort('auth')}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
+  const { oobCodes } = await (await fetch(url)).json();
+  return oobCodes.findLast(code => code.email === email && code.requestType === requestType)
+    ?.oobLink;
+}
+
 /**
  * Calls `callable` on the Functions emulator as `user`, or signed out if `user` is null.
  * Rejects with the server's `Refusal`, `SyncStop` or an `Error`, each with `status` set.

@@ -8,12 +8,12 @@ import deployment from '../../../deployment.json';
 import { getPort } from '../../run/ports';
 import { PROJECT_ID } from '../../server/project';
 
-/** Returns the real API, with the client from `createClient` connected to the emulators on `host`. */
-export function createEmulatorApi(
+/** Returns the client from `createClient`, connected to the emulators on `host`. */
+export function createEmulatorClient(
   createClient: (config: CloudConfig) => FirebaseClient,
   host: string,
   portOffset: number,
-): FirebaseApi {
+): FirebaseClient {
   const client = createClient({
     firebase: { projectId: PROJECT_ID, apiKey: 'emulator', authDomain: host },
     region: deployment.region,
@@ -23,5 +23,9 @@ export function createEmulatorApi(
   connectAuthEmulator(client.auth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(client.firestore, host, getPort('firestore', portOffset));
   connectFunctionsEmulator(client.functions, host, getPort('functions', portOffset));
-  return createFirebaseApi(client);
+  return client;
+}
+
+export function createEmulatorApi(...args: Parameters<typeof createEmulatorClient>): FirebaseApi {
+  return createFirebaseApi(createEmulatorClient(...args));
 }

@@ -131,6 +131,10 @@ export function answerPush(
       }
     }
 
+    if (sequenceNumbers.length === 0 && copy.writes().length === 0) {
+      // A repeated upload must not move the pulse, which would trigger its sender to repeat it.
+      return { result: { rev: member.pulse.rev, outcomes } };
+    }
     const commit = commitOf(member.pulse, copy.writes());
     // An upload request acknowledges nothing, so it must not replace the logged outcomes.
     if (sequenceNumbers.length > 0) {
