@@ -173,3 +173,11 @@ test('the client field adds an unknown name and selects it', async ({ page }) =>
 
   await expect(button(page, 'Remove Drone Shop as the client')).toBeVisible();
 });
+
+test('Show all clears a search that found nothing', async ({ page }) => {
+  await openFromMore(page, 'Clients', CLIENTS);
+  await page.getByRole('searchbox').fill('nobody');
+  await button(page, 'Show all').click();
+
+  await expect(getClientRows(page)).toHaveCount(2);
+});

@@ -130,9 +130,11 @@ test("a storekeeper's Home lists the low items", async ({ page }) => {
 
 test('Home reports records that could not be read', async ({ page }) => {
   await page.goto('/');
-  await page.evaluate(async key => {
-    await (await window.layerworth).services.device.storage.setMany({ [key]: '[{"id":' });
-  }, `${SET_ASIDE_PREFIX}1/client/0`);
+  await page.evaluate(async prefix => {
+    const { workshops } = await window.layerworth;
+    const key = `${prefix}1/workshop/${workshops.current.getState().activeId}/client/0`;
+    await workshops.device.storage.setMany({ [key]: '[{"id":' });
+  }, SET_ASIDE_PREFIX);
   await page.reload();
 
   await expect(page.getByRole('alert')).toContainText('could not be read');

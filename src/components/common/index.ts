@@ -15,6 +15,7 @@ export { ListRow } from './ListRow';
 export { ListScreen } from './ListScreen';
 export { Loading } from './Loading';
 export { LongList } from './LongList';
+export { NoMatches } from './NoMatches';
 export { Progress } from './Progress';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Archive, BookUser, Plus, SearchX, Users } from 'lucide-react-native';
+import { Archive, BookUser, Plus, Users } from 'lucide-react-native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientRow } from '@/components/clients/ClientRow';
@@ -12,6 +12,7 @@ import {
   EmptyState,
   IconButton,
   ListScreen,
+  NoMatches,
   SearchField,
   Stack,
 } from '@/components/common';
@@ -84,12 +85,7 @@ export default function ClientsScreen() {
   );
 
   const emptyState = isFiltered ? (
-    <EmptyState
-      icon={SearchX}
-      title={t('list.noMatchTitle')}
-      message={t('list.noMatchMessage')}
-      action={{ label: t('list.showAll'), onPress: resetFilter }}
-    />
+    <NoMatches hint={t('list.noMatchMessage')} onReset={resetFilter} />
   ) : (
     <EmptyState
       icon={Users}

@@ -1,4 +1,4 @@
-import { Plus, Printer, SearchX } from 'lucide-react-native';
+import { Plus, Printer } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
   ListScreen,
+  NoMatches,
   SearchField,
   Stack,
 } from '@/components/common';
@@ -66,12 +67,7 @@ export default function EquipmentScreen() {
   );
 
   const emptyState = isFiltered ? (
-    <EmptyState
-      icon={SearchX}
-      title={t('list.noMatchTitle')}
-      message={t('list.noMatchMessage')}
-      action={{ label: t('list.showAll'), onPress: resetFilters }}
-    />
+    <NoMatches hint={t('list.noMatchMessage')} onReset={resetFilters} />
   ) : (
     <EmptyState
       icon={Printer}
