@@ -14,7 +14,7 @@ export interface TeamContext {
   now: number;
 }
 
-export type BuiltInRoleId = keyof typeof BUILT_IN_ROLES;
+type BuiltInRoleId = keyof typeof BUILT_IN_ROLES;
 
 export function isBuiltInRole(roleId: string): roleId is BuiltInRoleId {
   return Object.keys(BUILT_IN_ROLES).includes(roleId);
