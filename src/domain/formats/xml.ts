@@ -4,7 +4,7 @@ import { assertByteCount, READ_LIMITS } from './limits';
  * `name` has no namespace prefix, and starts with a slash for an end tag. `source` is the text
  * from this tag up to the next one, for `getAttribute`.
  */
-export type TagListener = (name: string, source: string) => void;
+type TagListener = (name: string, source: string) => void;
 
 const TAG_NAME = /^(\/?)(?:[\w.-]+:)?([\w.-]+)/;
 const SKIPPED_SECTIONS = [

@@ -21,7 +21,7 @@ export interface ObjectReference {
   isPrintable: boolean;
 }
 
-export interface ModelObject {
+interface ModelObject {
   vertices: TripleBuffer;
   triangles: TripleBuffer;
   components: ObjectReference[];

@@ -15,7 +15,7 @@ export interface ImportEdits {
   quantitiesBySlot: Record<number, Decimal | null>;
 }
 
-export interface ImportInput extends Omit<QuantityOptions, 'item'> {
+interface ImportInput extends Omit<QuantityOptions, 'item'> {
   summary: PrintSummary;
   printerName: string | null;
   /** The draft that is imported into, if it exists already. */

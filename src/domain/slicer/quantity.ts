@@ -23,7 +23,7 @@ export interface QuantityOptions {
 }
 
 /** How a quantity was obtained. */
-export type QuantitySource =
+type QuantitySource =
   | { kind: 'missing' | 'stated' | 'solidMesh' }
   | { kind: 'mesh'; density: number }
   | { kind: 'volume'; density: number; volumeCm3: number }
