@@ -50,6 +50,13 @@ test('a receipt multiplies spools and adds shipping', async ({ page }) => {
   await expect(page.getByTestId('batch')).toContainText(/3,000 g left\$60\.00.*\$20\.00\/kg/);
 });
 
+test('a part-used spool keeps its cost per gram', async ({ page }) => {
+  await openWithRecords(page, '/items/pla', [item('pla')]);
+  await button(page, 'Receive').click();
+  await submitSheet(page, { 'Total paid': '20', 'Already used': '400' });
+  await expect(page.getByTestId('batch')).toContainText('600 g of 1,000 g left$12.00');
+});
+
 test('1 kg of resin at density 1.21 is received as 826 ml', async ({ page }) => {
   await page.goto('/stock');
   await button(page, 'Add a spool').click();

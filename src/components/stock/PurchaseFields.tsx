@@ -2,7 +2,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Segmented, Stack } from '@/components/common';
 import { DayField, FormNumber } from '@/components/form';
-import { exact, type Exact } from '@/domain/numbers/exact';
+import { exact, type Decimal, type Exact } from '@/domain/numbers/exact';
 import { RULES } from '@/domain/numbers/rules';
 import { CATEGORY_UNITS } from '@/domain/stock/items';
 import { RESIN_DENSITY } from '@/domain/stock/materials';
@@ -45,9 +45,15 @@ export function PurchaseFields() {
     return undefined;
   }
 
+  function validateUsedQty(usedQty: Decimal, currentValues: ReceiveValues): string | undefined {
+    const qty = calculateTotalQty(currentValues);
+    return qty && qty.compare(usedQty) <= 0 ? t('receive.nothingLeft') : undefined;
+  }
+
   const results = [];
-  if (totalQty?.isPositive()) {
-    results.push({ label: t('receive.total'), value: format.quantity(totalQty, unit) });
+  const addedQty = totalQty?.minus(values.usedBefore ?? 0);
+  if (totalQty && addedQty?.isPositive()) {
+    results.push({ label: t('receive.total'), value: format.quantity(addedQty, unit) });
     if (values.paid !== null) {
       const totalCost = exact(values.paid).plus(values.shipping ?? 0);
       const value = format.unitPrice(totalCost.over(totalQty), unit);
@@ -121,7 +127,18 @@ export function PurchaseFields() {
           />
         </Stack>
       )}
-      <DayField label={t('entry.date')} value={day.value} onChange={day.onChange} noFuture />
+      <Stack row>
+        <DayField label={t('entry.date')} value={day.value} onChange={day.onChange} noFuture grow />
+        <FormNumber
+          control={control}
+          name="usedBefore"
+          rule={RULES[unit]}
+          label={t('receive.usedBefore')}
+          placeholder={format.number(0)}
+          check={validateUsedQty}
+          grow
+        />
+      </Stack>
       <ResultBox rows={results} note={seeMoney ? undefined : t('receive.pricedLater')} />
     </>
   );

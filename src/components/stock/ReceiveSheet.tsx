@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form';
 import { showToast } from '@/contexts/overlays';
 import { dayOf } from '@/domain/days';
-import type { Decimal } from '@/domain/numbers/exact';
 import { create, update, type Change } from '@/domain/records/change';
 import type { ItemCategory } from '@/domain/records/stockFields';
 import { getStock } from '@/domain/stock/getStock';
@@ -30,7 +29,8 @@ interface Props {
   /** Without it, the sheet adds a new item together with its first batch. */
   itemId?: string;
   /** Item fields apply to a new item only. `packSize` is the net amount of one spool or pack. */
-  prefill?: Partial<ItemFields> & { packSize?: Decimal; packCount?: Decimal };
+  prefill?: Partial<ItemFields> &
+    Partial<Pick<ReceiveValues, 'packSize' | 'packCount' | 'usedBefore'>>;
   /** The categories that a new item may have. Defaults to that of `prefill`, or filament. */
   categories?: readonly ItemCategory[];
   onSaved?(itemId: string): void;
@@ -54,6 +54,7 @@ export function ReceiveSheet({ itemId, prefill = {}, categories = [], onSaved, o
       packCount: prefill.packCount ?? '1',
       packSize: prefill.packSize ?? lastPackSize ?? DEFAULT_PACK_SIZES[fields.unit],
       soldBy: 'volume',
+      usedBefore: prefill.usedBefore ?? null,
       paid: null,
       shipping: null,
       day: dayOf(replica.now()),
@@ -95,7 +96,8 @@ export function ReceiveSheet({ itemId, prefill = {}, categories = [], onSaved, o
       ...receiveStock(purchase)(context),
     ]);
     if (isSaved) {
-      const qty = format.quantity(calculateReceiptQty(purchase), values.unit);
+      const addedQty = calculateReceiptQty(purchase).minus(values.usedBefore ?? 0);
+      const qty = format.quantity(addedQty, values.unit);
       showToast({ message: t('receive.saved', { qty, name: values.name.trim() }) });
       onSaved?.(targetId);
     }

@@ -7,6 +7,7 @@ export interface ReceiveValues extends ItemFields {
   packSize: Decimal;
   /** Applies to resin only. */
   soldBy: 'volume' | 'weight';
+  usedBefore: Decimal | null;
   paid: Decimal | null;
   shipping: Decimal | null;
   day: string;

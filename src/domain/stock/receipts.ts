@@ -22,6 +22,8 @@ interface Purchase extends Packs {
   itemId: string;
   paid: Decimal | null;
   shipping?: Decimal | null;
+  /** The part of the quantity that was already gone. `paid` is for the full quantity. */
+  usedBefore?: Decimal | null;
   day: string;
   /** Dates the receipt before the open shortage, so that the replay draws it from this batch. */
   coversShortage?: boolean;
@@ -47,6 +49,7 @@ export function receiveStock(purchase: Purchase): Action {
         itemId: purchase.itemId,
         qty: calculateReceiptQty(purchase).toDecimal(),
         packCount: Number(purchase.packCount),
+        usedBefore: purchase.usedBefore ?? undefined,
         paid: purchase.paid,
         shipping: purchase.shipping ?? null,
         at,

@@ -47,6 +47,12 @@ test.each([
   },
 );
 
+test('a part-used spool adds only its remainder', async () => {
+  const replica = await openStockReplica([item('pla')]);
+  await replica.commit(receiveStock({ ...PURCHASE, usedBefore: '400' }));
+  expect([getQtyLeft(replica), getValueLeft(replica)]).toEqual(['600', '18']);
+});
+
 test('1 kg of resin at density 1.21 is 826 ml', () => {
   const qty = calculateReceiptQty({ packCount: '1', packSize: '1000', density: '1.21' });
   expect(qty.toDecimal()).toBe('826');
