@@ -63,9 +63,11 @@ function findPrinterByName(printers: readonly Row<'machine'>[], name: string | u
 export function matchPrinter(records: Records, printerName: string, tech: Tech): string | null {
   const printers = records.where('machine', 'tech', tech).filter(machine => !machine.archived);
   const rememberedId = findRememberedId(records, buildPrinterMatchId(printerName), printers);
-  const presetName = presetNamed(printerName, [tech])?.machine.name;
+  const preset = presetNamed(printerName, [tech])?.machine;
   const sameModel =
-    findPrinterByName(printers, printerName) ?? findPrinterByName(printers, presetName);
+    findPrinterByName(printers, printerName) ??
+    findPrinterByName(printers, preset?.name) ??
+    findPrinterByName(printers, preset?.model);
   return rememberedId ?? sameModel?.id ?? getSoleId(printers);
 }
 

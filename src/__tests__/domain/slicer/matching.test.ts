@@ -19,6 +19,7 @@ describe('matchPrinter', () => {
 
   test.each([
     ['the same model', [mk4s, mk4, voron], 'mk4'],
+    ['a printer named by its model alone', [mk4s, printer('MK4'), voron], 'MK4'],
     ['the remembered printer over the same model', [mk4, voron, rememberedVoron], 'voron'],
     [
       'the same model once the remembered one is archived',
