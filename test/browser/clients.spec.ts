@@ -1,4 +1,4 @@
-import { accessFaults, button, expect, field, storedRecords, test } from '../support/app';
+import { accessFaults, button, expect, field, seed, storedRecords, test } from '../support/app';
 import { loadWorkshopAsMember } from '../support/memberView';
 import { clickMoreRow, getVisibleText, openFromMore } from '../support/office';
 import { client } from '../support/records';
