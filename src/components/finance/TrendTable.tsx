@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Stack, Text } from '@/components/common';
+import { FigureRow, Stack, Text } from '@/components/common';
 import { isInPeriod } from '@/domain/finance/period';
 import type { TrendMonth } from '@/domain/finance/trend';
 import { useFormat } from '@/hooks/useFormat';
 import { getSignTone } from './getSignTone';
 import { useFormatAmount } from './useFormatAmount';
+
+/** The most characters that fit an amount column on a 360-point screen. */
+const MAX_COLUMN_LENGTH = 13;
 
 /** The chart's figures as text, newest month first. */
 export function TrendTable({ months, now }: { months: readonly TrendMonth[]; now: number }) {
@@ -34,35 +37,58 @@ export function TrendTable({ months, now }: { months: readonly TrendMonth[]; now
     );
   }
 
+  function renderStackedMonth(month: TrendMonth) {
+    return (
+      <Stack key={month.period.from} accessible gap="xs" testID="trend-month">
+        <Stack row>
+          <Text variant="label" grow>
+            {format.date(month.period.from, 'month')}
+          </Text>
+          {renderChange(month)}
+        </Stack>
+        <FigureRow label={t('revenue')} value={formatAmount(month.revenue)} />
+        <FigureRow label={t('profit')} value={formatAmount(month.profit)} />
+      </Stack>
+    );
+  }
+
+  const newestFirst = [...months].reverse();
+  const hasLongAmount = months
+    .flatMap(month => [month.revenue, month.profit])
+    .some(amount => formatAmount(amount).length > MAX_COLUMN_LENGTH);
+  if (hasLongAmount) {
+    return <Stack gap="lg">{newestFirst.map(renderStackedMonth)}</Stack>;
+  }
+
   return (
     <Stack gap="sm">
       <Stack row gap="sm">
         <Text variant="caps" tone="quiet" style={styles.monthColumn}>
           {t('period.month')}
         </Text>
-        <Text variant="caps" tone="quiet" align="right" style={styles.amountColumn}>
+        <Text variant="caps" tone="quiet" align="right" grow>
           {t('revenue')}
         </Text>
-        <Text variant="caps" tone="quiet" align="right" style={styles.amountColumn}>
+        <Text variant="caps" tone="quiet" align="right" grow>
           {t('profit')}
         </Text>
       </Stack>
-      {[...months].reverse().map(month => (
-        <Stack key={month.period.from} accessible row wrap gap="sm" testID="trend-month">
+      {newestFirst.map(month => (
+        <Stack key={month.period.from} accessible row gap="sm" testID="trend-month">
           <Stack row wrap gap="none" style={styles.monthColumn}>
             <Text variant="label" style={styles.monthName}>
               {format.date(month.period.from, 'shortMonth')}
             </Text>
             {renderChange(month)}
           </Stack>
-          <Text variant="label" align="right" style={styles.amountColumn}>
+          <Text variant="label" align="right" grow>
             {formatAmount(month.revenue)}
           </Text>
           <Text
             variant="label"
             tone={month.profit?.isNegative() ? 'danger' : undefined}
             align="right"
-            style={styles.amountColumn}
+            grow
           >
             {formatAmount(month.profit)}
           </Text>
@@ -74,7 +100,5 @@ export function TrendTable({ months, now }: { months: readonly TrendMonth[]; now
 
 const styles = StyleSheet.create({
   monthColumn: { width: '30%' },
-  // A longer amount widens its cell, so that it never breaks between digits.
-  amountColumn: { minWidth: '31%', flexGrow: 1 },
   monthName: { minWidth: 40 },
 });

@@ -15,7 +15,7 @@ interface MachineUse {
   machineIndex: number;
 }
 
-export interface Payback {
+interface Payback {
   wear: Exact;
   profit: Exact;
   /** `wear` + `profit`. */

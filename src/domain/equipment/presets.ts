@@ -78,7 +78,7 @@ const TABLE: Record<MachineGroup, Line[]> = {
   ],
 };
 
-export interface Preset {
+interface Preset {
   group: MachineGroup;
   machine: MachineDraft;
 }

@@ -3,7 +3,7 @@ import { sumPayments } from '../orders/totals';
 import type { Records } from '../records/records';
 import { isInPeriod, type Period } from './period';
 
-export interface CashFlow {
+interface CashFlow {
   /** Advances plus payments. */
   payments: Exact;
   tips: Exact;
