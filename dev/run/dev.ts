@@ -1,6 +1,6 @@
 import { relative } from 'node:path';
 import { TEST_LOGINS, TEST_PASSWORD } from '../server/testLogins';
-import { findMissingTool, startEmulators } from './emulators';
+import { findMissingTool, startEmulators, type Emulators } from './emulators';
 import { getPort, HOST } from './ports';
 
 const EMULATOR_DATA_DIRECTORY = 'build/emulator-data';
@@ -15,6 +15,14 @@ async function startApp(): Promise<void> {
   server.printUrls();
 }
 
+async function stopOnSignal(emulators: Emulators): Promise<void> {
+  // npm and tsx each forward Ctrl+C, so the listeners stay registered.
+  await new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  console.log('\nStopping the Firebase emulators.');
+  await emulators.stop();
+  process.exit(0);
+}
+
 async function startBackend(): Promise<void> {
   const missingTool = findMissingTool();
   if (missingTool) {
@@ -23,13 +31,7 @@ async function startBackend(): Promise<void> {
   }
   console.log('Starting the Firebase emulators. The app is usable meanwhile.');
   const emulators = await startEmulators(EMULATOR_DATA_DIRECTORY);
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, async () => {
-      console.log('\nStopping the Firebase emulators.');
-      await emulators.stop();
-      process.exit(0);
-    });
-  }
+  stopOnSignal(emulators);
   try {
     await emulators.waitUntilReady();
     // Imported late, because loading the Admin SDK would delay the app's start.
