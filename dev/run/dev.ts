@@ -6,6 +6,8 @@ import { getPort, HOST } from './ports';
 const EMULATOR_DATA_DIRECTORY = 'build/emulator-data';
 
 async function startApp(): Promise<void> {
+  // The config imports CommonJS modules, which only Vite's unused `native` loader rejects.
+  process.env.VITE_CONFIG_NATIVE_IGNORE_WARNING = 'true';
   const { createServer } = await import('vite');
   const server = await createServer({
     configFile: 'dev/vite.config.mts',

@@ -5,7 +5,7 @@ import type { Records } from '../records/records';
 
 type Payment = Row<'payment'>;
 
-export interface OrderTotals {
+interface OrderTotals {
   /** Null if any line has no price, or if prices are hidden from this member. */
   total: Exact | null;
   tax: Exact | null;
