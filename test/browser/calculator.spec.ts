@@ -94,13 +94,13 @@ test('each kind of labor counts by its default', async ({ page }) => {
   await toggleFold(page, 'Labor');
   await fillFields(page, {
     'Operator time': '10',
-    'Modeling time': '1 h',
+    'Modeling time': '1h 30m',
     'Modeling rate': '30',
     'Painting time': '5',
     'Painting rate': '24',
   });
-  // 2 plates × 3 + 1 order × 30 + 4 pieces × 2
-  await expect(getCostLine(page, 'labor')).toHaveText('$44.00');
+  // 2 plates × 3 + 1 order × 45 + 4 pieces × 2
+  await expect(getCostLine(page, 'labor')).toHaveText('$59.00');
 });
 
 test('extras add stock at its FIFO cost to typed amounts', async ({ page }) => {

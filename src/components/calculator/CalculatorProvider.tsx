@@ -4,7 +4,7 @@ import { buildQuote } from '@/domain/pricing/quote';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
 import type { DraftEditor } from '@/store/draftEditor';
-import { CalculatorContext, type InvalidField } from './calculatorContext';
+import { EditorContext, QuoteContext, type InvalidField } from './calculatorContext';
 
 export function CalculatorProvider({
   editor,
@@ -25,9 +25,14 @@ export function CalculatorProvider({
     });
   }, []);
 
-  const state = useMemo(
-    () => ({ editor, calculation, quote, canSeeMoney, invalidFields, reportValidity }),
-    [editor, calculation, quote, canSeeMoney, invalidFields, reportValidity],
+  const editorState = useMemo(
+    () => ({ editor, canSeeMoney, invalidFields, reportValidity }),
+    [editor, canSeeMoney, invalidFields, reportValidity],
   );
-  return <CalculatorContext value={state}>{children}</CalculatorContext>;
+  const quoteState = useMemo(() => ({ calculation, quote }), [calculation, quote]);
+  return (
+    <EditorContext value={editorState}>
+      <QuoteContext value={quoteState}>{children}</QuoteContext>
+    </EditorContext>
+  );
 }

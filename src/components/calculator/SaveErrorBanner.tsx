@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/common';
-import { useCalculator } from './calculatorContext';
+import { useEditorState } from './calculatorContext';
 
 export function SaveErrorBanner() {
   const { t } = useTranslation(['calculator', 'common']);
-  const { editor } = useCalculator();
+  const { editor } = useEditorState();
   const hasSaveError = useStore(editor.state, state => state.hasSaveError);
   if (!hasSaveError) {
     return null;

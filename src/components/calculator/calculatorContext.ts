@@ -1,4 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type Context } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Calculation } from '@/domain/pricing/calculation';
 import type { Quote } from '@/domain/pricing/quote';
 import type { DraftEditor } from '@/store/draftEditor';
@@ -11,24 +13,45 @@ export interface InvalidField {
   focusInput(): void;
 }
 
-interface CalculatorState {
+/** The state that a keystroke does not change. */
+interface EditorState {
   editor: DraftEditor;
-  calculation: Calculation;
-  quote: Quote;
   canSeeMoney: boolean;
   invalidFields: readonly InvalidField[];
   reportValidity(field: InvalidField, isInvalid: boolean): void;
 }
 
-export const CalculatorContext = createContext<CalculatorState | null>(null);
+interface QuoteState {
+  calculation: Calculation;
+  quote: Quote;
+}
+
+export const EditorContext = createContext<EditorState | null>(null);
+export const QuoteContext = createContext<QuoteState | null>(null);
 
 /** The id of the enclosing folded section, if any. */
 export const FoldIdContext = createContext<string | null>(null);
 
-export function useCalculator(): CalculatorState {
-  const state = useContext(CalculatorContext);
-  if (!state) {
-    throw new Error('useCalculator requires an enclosing <CalculatorProvider>');
+function useRequiredContext<State>(context: Context<State | null>): State {
+  const state = useContext(context);
+  if (state === null) {
+    throw new Error('Calculator hooks require an enclosing <CalculatorProvider>');
   }
   return state;
+}
+
+export function useEditorState(): EditorState {
+  return useRequiredContext(EditorContext);
+}
+
+/** Renders the caller only when the result of `selectValue` changes shallowly. */
+export function useDraftValue<Value>(selectValue: (calculation: Calculation) => Value): Value {
+  const { editor } = useEditorState();
+  const selectStableValue = useShallow(selectValue);
+  return useStore(editor.state, state => selectStableValue(state.calculation));
+}
+
+/** Renders the caller on every edit. */
+export function useCalculator(): EditorState & QuoteState {
+  return { ...useEditorState(), ...useRequiredContext(QuoteContext) };
 }

@@ -1,10 +1,9 @@
-import { ChevronDown, ChevronUp, type LucideIcon } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
 import { Card } from './Card';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { FoldHeader } from './FoldHeader';
 import { Stack } from './Stack';
 
 interface Props {
@@ -17,22 +16,20 @@ interface Props {
 }
 
 export function Fold({ title, summary, icon, heldOpen, children }: PropsWithChildren<Props>) {
-  const [open, setOpen] = useState(false);
-  if (heldOpen && !open) {
-    setOpen(true);
+  const [isOpen, setIsOpen] = useState(false);
+  if (heldOpen && !isOpen) {
+    setIsOpen(true);
   }
   return (
     <Card flush>
-      <ListRow
+      <FoldHeader
         icon={icon}
         title={title}
-        subtitle={summary}
-        maxSubtitleLines={1}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        end={<Icon icon={open ? ChevronUp : ChevronDown} />}
+        summary={summary}
+        isOpen={isOpen}
+        onOpenChange={setIsOpen}
       />
-      {open && <Stack style={styles.body}>{children}</Stack>}
+      {isOpen && <Stack style={styles.body}>{children}</Stack>}
     </Card>
   );
 }

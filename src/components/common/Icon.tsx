@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { size as sizes, usePalette, type Tone } from '@/theme';
 
@@ -8,7 +9,7 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, tone = 'quiet', size = sizes.icon }: Props) {
+function IconView({ icon: Glyph, tone = 'quiet', size = sizes.icon }: Props) {
   const { ink } = usePalette().tones[tone];
   return (
     <View aria-hidden>
@@ -16,3 +17,6 @@ export function Icon({ icon: Glyph, tone = 'quiet', size = sizes.icon }: Props) 
     </View>
   );
 }
+
+/** Memoized, because each glyph is a tree of SVG components. */
+export const Icon = memo(IconView);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/appContext';
+import { parseMinutes } from '@/domain/numbers/typedDuration';
 import { readNumber, type NumberRule } from '@/domain/numbers/typedNumber';
 import { useFormat } from '@/hooks/useFormat';
 import { ParsedField, type ParsedProps } from './ParsedField';
@@ -22,12 +23,20 @@ export function NumberField({ rule, ...field }: NumberFieldProps) {
     minutes: undefined,
     plain: undefined,
   };
+
+  function parseText(text: string) {
+    if (rule.measure === 'minutes') {
+      return parseMinutes(text, decimalMark);
+    }
+    return readNumber(text, decimalMark, rule);
+  }
+
   return (
     <ParsedField
       inputMode={rule.places === 0 ? 'numeric' : 'decimal'}
       suffix={units[rule.measure]}
       {...field}
-      parseText={text => readNumber(text, decimalMark, rule)}
+      parseText={parseText}
       formatValue={format.typed}
       maxText={format.number(rule.max)}
     />

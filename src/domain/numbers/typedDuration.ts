@@ -54,3 +54,20 @@ export function readDuration(typed: string, mark: DecimalMark): Reading {
     ? { fault: 'tooLarge' }
     : { value: seconds.toDecimal(RULES.seconds.places) };
 }
+
+/** Parses "90", "1:30" or "1h 30m" as minutes. */
+export function parseMinutes(text: string, decimalMark: DecimalMark): Reading {
+  const isBareNumber = /^[\d\s.,]*$/.test(text);
+  if (isBareNumber) {
+    return readNumber(text, decimalMark, RULES.minutes);
+  }
+  const duration = readDuration(text, decimalMark);
+  if ('fault' in duration || duration.value === null) {
+    return duration;
+  }
+  const minutes = exact(duration.value).over(60);
+  if (minutes.compare(RULES.minutes.max) > 0) {
+    return { fault: 'tooLarge' };
+  }
+  return { value: minutes.toDecimal(RULES.minutes.places) };
+}

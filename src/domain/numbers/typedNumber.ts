@@ -27,10 +27,6 @@ const UNIT_FACTORS: Partial<Record<Measure, Map<string, number>>> = {
     ...['ml', 'cc', 'cm³', 'мл'].map(name => [name, 1] as const),
     ...['l', 'л'].map(name => [name, 1000] as const),
   ]),
-  minutes: new Map([
-    ...['m', 'min', 'mins', 'minute', 'minutes', 'мин'].map(name => [name, 1] as const),
-    ...['h', 'hr', 'hrs', 'hour', 'hours', 'ч'].map(name => [name, 60] as const),
-  ]),
 };
 
 const HARMLESS_UNITS: Partial<Record<Measure, RegExp>> = {

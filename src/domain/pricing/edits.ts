@@ -6,7 +6,7 @@ import { findDefaultSelection, TECH_MATERIALS, type MaterialLine } from './defau
 import type { Price } from './price';
 
 export type CalculationPatch = Partial<Calculation>;
-export type ExtraLine = NonNullable<Calculation[`extra:${string}`]>;
+type ExtraLine = NonNullable<Calculation[`extra:${string}`]>;
 
 /** Equivalent to `{ [name]: value }`, but keeps the type of `value` tied to `name`. */
 export function buildFieldPatch<Name extends keyof Calculation>(

@@ -45,7 +45,7 @@ export function freezePrice(price: Price, terms: SaleTerms): QuotedPrice {
   };
 }
 
-export interface Unpriced {
+interface Unpriced {
   job: Job;
   source: Source | null;
   soldFromStock?: boolean;

@@ -9,7 +9,7 @@ export interface PriceInput extends CostInput, SaleTerms {
 /** Why there is no price. */
 export type PriceProblem = 'nothingKept' | 'noValue' | 'unknownCost';
 
-export type PricedJob = { cost: Cost } & (
+type PricedJob = { cost: Cost } & (
   { price: Price; problem: null } | { price: null; problem: PriceProblem }
 );
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { readDuration } from '@/domain/numbers/typedDuration';
+import { parseMinutes, readDuration } from '@/domain/numbers/typedDuration';
 
 test.each([
   ['1.5', '5400'],
@@ -30,6 +30,19 @@ test.each([
   ['10001', 'tooLarge'],
 ])('"%s" is rejected as %s', (text, expected) => {
   expect(readDuration(text, '.')).toEqual({ fault: expected });
+});
+
+test.each(['90', '90 min', '1,5 h', '1:30', '1h 30m'])('"%s" is 90 minutes of labor', text => {
+  expect(parseMinutes(text, '.')).toEqual({ value: '90' });
+});
+
+test.each([
+  ['1e', 'notTime'],
+  ['-5', 'negative'],
+  ['100001', 'tooLarge'],
+  ['2000 h', 'tooLarge'],
+])('"%s" minutes of labor is rejected as %s', (text, expected) => {
+  expect(parseMinutes(text, '.')).toEqual({ fault: expected });
 });
 
 test('any text gives an error, a blank or a plain decimal', () => {

@@ -1,7 +1,7 @@
 import { Plus } from 'lucide-react-native';
 import { Button } from '@/components/common';
 import type { CalculationPatch } from '@/domain/pricing/edits';
-import { useCalculator } from '../calculatorContext';
+import { useEditorState } from '../calculatorContext';
 
 interface Props {
   label: string;
@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function AddLineButton({ label, buildPatch }: Props) {
-  const { editor } = useCalculator();
+  const { editor } = useEditorState();
 
   function addLine() {
     editor.applyPatch(buildPatch(editor.replica.newId()));

@@ -1,10 +1,10 @@
 import { useId, type ComponentProps } from 'react';
 import { Fold } from '@/components/common';
-import { FoldIdContext, useCalculator } from '../calculatorContext';
+import { FoldIdContext, useEditorState } from '../calculatorContext';
 
 /** A folded section that stays open while one of its fields is invalid. */
 export function CalculatorFold({ heldOpen, ...foldProps }: ComponentProps<typeof Fold>) {
-  const { invalidFields } = useCalculator();
+  const { invalidFields } = useEditorState();
   const foldId = useId();
   const hasInvalidField = invalidFields.some(field => field.foldId === foldId);
   return (

@@ -4,7 +4,7 @@ import { Card, Stack, Text } from '@/components/common';
 import { listMaterialLines } from '@/domain/pricing/defaults';
 import { buildFieldPatch } from '@/domain/pricing/edits';
 import { space } from '@/theme';
-import { useCalculator } from '../calculatorContext';
+import { useDraftValue } from '../calculatorContext';
 import { AddLineButton } from './AddLineButton';
 import { GridCell } from './GridCell';
 import { MaterialLineFields } from './MaterialLineFields';
@@ -14,14 +14,16 @@ import { TechSwitch } from './TechSwitch';
 
 export function JobCard() {
   const { t } = useTranslation('calculator');
-  const { calculation } = useCalculator();
-  const hasSeveralPieces = calculation.quantity > 1 || calculation.piecesPerPlate > 1;
+  const lineKeys = useDraftValue(calculation => listMaterialLines(calculation).map(([key]) => key));
+  const quantity = useDraftValue(calculation => calculation.quantity);
+  const piecesPerPlate = useDraftValue(calculation => calculation.piecesPerPlate);
+  const hasSeveralPieces = quantity > 1 || piecesPerPlate > 1;
   return (
     <Card>
       <TechSwitch />
       <PrinterField />
       <Stack row wrap align="flex-start">
-        {listMaterialLines(calculation).map(([lineKey], lineIndex) => (
+        {lineKeys.map((lineKey, lineIndex) => (
           <MaterialLineFields key={lineKey} lineKey={lineKey} lineIndex={lineIndex} />
         ))}
         <GridCell width="half">
@@ -37,7 +39,7 @@ export function JobCard() {
         />
         {hasSeveralPieces && (
           <Text variant="small" tone="quiet" align="right" grow>
-            {t('job.perPlate', { count: calculation.piecesPerPlate })}
+            {t('job.perPlate', { count: piecesPerPlate })}
           </Text>
         )}
       </Stack>

@@ -1,29 +1,23 @@
-import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MachineSelect } from '@/components/equipment/MachineSelect';
 import { usePowerText } from '@/components/equipment/usePowerText';
 import { useRecord } from '@/hooks/useRecords';
-import { useCalculator } from '../calculatorContext';
-
-// Memoized so that the cost of a keystroke does not grow with the machine count.
-const MemoizedMachineSelect = memo(MachineSelect);
+import { useDraftValue, useEditorState } from '../calculatorContext';
 
 export function PrinterField() {
   const { t } = useTranslation('calculator');
-  const { editor, calculation } = useCalculator();
-  const printer = useRecord('machine', calculation.printerId);
+  const { editor } = useEditorState();
+  const tech = useDraftValue(calculation => calculation.tech);
+  const printerId = useDraftValue(calculation => calculation.printerId);
+  const printer = useRecord('machine', printerId);
   const formatPower = usePowerText();
-  const selectPrinter = useCallback(
-    (printerId: string) => editor.applyPatch({ printerId }),
-    [editor],
-  );
   return (
-    <MemoizedMachineSelect
+    <MachineSelect
       label={t('job.printer')}
       hint={printer?.wattsEstimated ? formatPower(printer) : undefined}
-      tech={calculation.tech}
-      value={calculation.printerId}
-      onChange={selectPrinter}
+      tech={tech}
+      value={printerId}
+      onChange={machineId => editor.setField('printerId', machineId)}
     />
   );
 }

@@ -5,13 +5,13 @@ import { Button } from '@/components/common';
 import { showToast } from '@/contexts/overlays';
 import { createTemplate } from '@/domain/pricing/drafts';
 import { useCommit } from '@/hooks/useCommit';
-import { useCalculator } from '../calculatorContext';
+import { useEditorState } from '../calculatorContext';
 import { NameSheet } from '../NameSheet';
 import { showInvalidField } from '../showInvalidField';
 
 export function SaveTemplateButton() {
   const { t } = useTranslation(['calculator', 'common']);
-  const { editor, calculation, invalidFields } = useCalculator();
+  const { editor, invalidFields } = useEditorState();
   const commit = useCommit();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -42,7 +42,7 @@ export function SaveTemplateButton() {
         <NameSheet
           title={t('template.save')}
           hint={t('template.hint')}
-          initialName={calculation.name}
+          initialName={editor.calculation.name}
           onSave={saveTemplate}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button, Stack } from '@/components/common';
 import { useSlicerImport } from '@/hooks/useSlicerImport';
-import { useCalculator } from '../calculatorContext';
+import { useEditorState } from '../calculatorContext';
 
 export function StartActions() {
   const { t } = useTranslation('calculator');
-  const { editor } = useCalculator();
+  const { editor } = useEditorState();
   const navigation = useNavigation();
   const importSlicerFile = useSlicerImport();
 

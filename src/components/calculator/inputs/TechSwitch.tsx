@@ -4,23 +4,22 @@ import { showToast } from '@/contexts/overlays';
 import { listMaterialLines } from '@/domain/pricing/defaults';
 import { buildTechPatch, buildTechUndoPatch } from '@/domain/pricing/edits';
 import { TECHS, type Tech } from '@/domain/records/calculationFields';
-import { useCalculator } from '../calculatorContext';
+import { useDraftValue, useEditorState } from '../calculatorContext';
 
 export function TechSwitch() {
   const { t } = useTranslation(['calculator', 'common']);
-  const { editor, calculation } = useCalculator();
-
-  function undoSwitch() {
-    editor.applyPatch(buildTechUndoPatch(editor.calculation, calculation));
-  }
+  const { editor } = useEditorState();
+  const currentTech = useDraftValue(calculation => calculation.tech);
 
   function switchTech(tech: Tech) {
-    if (tech === calculation.tech) {
+    if (tech === currentTech) {
       return;
     }
     const { records, newId } = editor.replica;
-    editor.applyPatch(buildTechPatch(records, calculation, tech, newId()));
-    if (listMaterialLines(calculation).some(([, line]) => line.qty !== null)) {
+    const previous = editor.calculation;
+    const undoSwitch = () => editor.applyPatch(buildTechUndoPatch(editor.calculation, previous));
+    editor.applyPatch(buildTechPatch(records, previous, tech, newId()));
+    if (listMaterialLines(previous).some(([, line]) => line.qty !== null)) {
       showToast({
         tone: 'info',
         message: t(`${tech}.switched`),
@@ -33,7 +32,7 @@ export function TechSwitch() {
     <Segmented
       label={t('job.tech')}
       options={TECHS.map(tech => ({ value: tech, label: t(`${tech}.name`) }))}
-      value={calculation.tech}
+      value={currentTech}
       onChange={switchTech}
     />
   );

@@ -1,6 +1,6 @@
 import { exact, type Numeric } from '@/domain/numbers/exact';
 import type { Fees } from '@/domain/records/calculationFields';
-import { useCalculator } from '../calculatorContext';
+import { useEditorState } from '../calculatorContext';
 import { DraftNumberField, type DraftNumberFieldProps } from './DraftNumberField';
 
 interface Props extends Omit<DraftNumberFieldProps, 'value' | 'onChange'> {
@@ -11,7 +11,7 @@ interface Props extends Omit<DraftNumberFieldProps, 'value' | 'onChange'> {
 
 /** Edits a term that has a default. A blank stores "0", since null would restore the default. */
 export function TermField({ name, value, ...fieldProps }: Props) {
-  const { editor } = useCalculator();
+  const { editor } = useEditorState();
   const effectiveValue = exact(value);
   return (
     <DraftNumberField

@@ -1,10 +1,10 @@
 import { useContext, useId, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { FoldIdContext, useCalculator } from '../calculatorContext';
+import { FoldIdContext, useEditorState } from '../calculatorContext';
 
 /** Returns the props that report a parsed field's invalid text to the calculator. */
 export function useFieldValidity(label: string) {
-  const { reportValidity } = useCalculator();
+  const { reportValidity } = useEditorState();
   const foldId = useContext(FoldIdContext);
   const id = useId();
   const ref = useRef<TextInput>(null);

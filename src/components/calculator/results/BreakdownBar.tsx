@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { sum, ZERO } from '@/domain/numbers/exact';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, usePalette } from '@/theme';
-import { LINE_TONES, type BreakdownLine } from './breakdownLines';
+import { getLineColor, type BreakdownLine } from './breakdownLines';
 
 /** A stacked bar with one segment for each line whose amount is positive. */
 export function BreakdownBar({ lines }: { lines: readonly BreakdownLine[] }) {
   const { t } = useTranslation('calculator');
   const format = useFormat();
-  const { tones } = usePalette();
+  const palette = usePalette();
   const positiveLines = lines.filter(line => line.amount?.isPositive());
   if (positiveLines.length === 0) {
     return null;
@@ -30,7 +30,7 @@ export function BreakdownBar({ lines }: { lines: readonly BreakdownLine[] }) {
           key={name}
           style={[
             styles.segment,
-            { flexGrow: pct.toNumber(), backgroundColor: tones[LINE_TONES[name]].ink },
+            { flexGrow: pct.toNumber(), backgroundColor: getLineColor(name, palette) },
           ]}
         />
       ))}

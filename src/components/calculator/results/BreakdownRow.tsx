@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/common';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, space, usePalette, type Tone } from '@/theme';
-import { LINE_TONES, type BreakdownLine } from './breakdownLines';
+import { getLineColor, type BreakdownLine } from './breakdownLines';
 import { LineWorking } from './LineWorking';
 import { getProfitTone } from './profitText';
 
@@ -20,7 +20,7 @@ function getAmountTone({ name, amount, gaps }: BreakdownLine): Tone | undefined 
 export function BreakdownRow({ line }: { line: BreakdownLine }) {
   const { t } = useTranslation('calculator');
   const format = useFormat();
-  const { ink } = usePalette().tones[LINE_TONES[line.name]];
+  const color = getLineColor(line.name, usePalette());
   const [isExpanded, setIsExpanded] = useState(false);
 
   function formatAmount(): string {
@@ -41,7 +41,7 @@ export function BreakdownRow({ line }: { line: BreakdownLine }) {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.row}
       >
-        <View style={[styles.dot, { backgroundColor: ink }]} />
+        <View style={[styles.dot, { backgroundColor: color }]} />
         <Text style={styles.label}>{t(`lines.${line.name}`)}</Text>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={14} />
         <Text tone={getAmountTone(line)} align="right" testID={`cost-${line.name}`} grow>

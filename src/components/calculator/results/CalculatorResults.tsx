@@ -1,45 +1,15 @@
-import { Receipt } from 'lucide-react-native';
-import { useTranslation } from 'react-i18next';
-import { EmptyState, Stack } from '@/components/common';
-import { isEmptyJob } from '@/domain/pricing/quote';
-import { useCalculator } from '../calculatorContext';
+import { Stack } from '@/components/common';
 import { GapList } from '../gaps/GapList';
-import { BreakdownCard } from './BreakdownCard';
-import { JobNeedsCard } from './JobNeedsCard';
-import { ProfitMetrics } from './ProfitMetrics';
-import { QuantityTiers } from './QuantityTiers';
-import { WhatIfCard } from './WhatIfCard';
+import { DeferredQuoteProvider } from './DeferredQuoteProvider';
+import { QuoteDetails } from './QuoteDetails';
 
 export function CalculatorResults() {
-  const { t } = useTranslation('calculator');
-  const { quote, canSeeMoney } = useCalculator();
-
-  function renderFigures() {
-    const { price, cost } = quote;
-    if (isEmptyJob(quote.job) && !price) {
-      const message = t(canSeeMoney ? 'results.emptyMessage' : 'results.emptyMessageNoMoney');
-      return <EmptyState icon={Receipt} title={t('results.emptyTitle')} message={message} />;
-    }
-    if (!canSeeMoney) {
-      return <JobNeedsCard />;
-    }
-    if (!price || !cost.total) {
-      return <BreakdownCard />;
-    }
-    return (
-      <>
-        <BreakdownCard />
-        <ProfitMetrics price={price} />
-        {price.listUnitPrice.isPositive() && <WhatIfCard price={price} cost={cost.total} />}
-        <QuantityTiers />
-      </>
-    );
-  }
-
   return (
     <Stack gap="lg" testID="calculator-results">
       <GapList />
-      {renderFigures()}
+      <DeferredQuoteProvider>
+        <QuoteDetails />
+      </DeferredQuoteProvider>
     </Stack>
   );
 }

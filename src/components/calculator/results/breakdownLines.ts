@@ -5,7 +5,7 @@ import { calculatePercentFee, fixedFees, type Price, type SaleTerms } from '@/do
 import { COST_LINES, filterLineGaps, type CostLine, type Quote } from '@/domain/pricing/quote';
 import { i18next } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import type { Tone } from '@/theme';
+import type { Palette, Tone } from '@/theme';
 import { PERCENT_FEES } from '../feeText';
 import { describeCostLine, type WorkingRow } from './costWorking';
 
@@ -18,7 +18,7 @@ export interface BreakdownLine {
   gaps: Gap[];
 }
 
-export const LINE_TONES: Record<BreakdownLine['name'], Tone> = {
+const LINE_TONES: Record<Exclude<BreakdownLine['name'], 'tax'>, Tone> = {
   material: 'info',
   electricity: 'accent',
   wear: 'violet',
@@ -26,11 +26,15 @@ export const LINE_TONES: Record<BreakdownLine['name'], Tone> = {
   labor: 'teal',
   extras: 'warning',
   fees: 'quiet',
-  tax: 'quiet',
   profit: 'good',
 };
 
 const t = i18next.getFixedT(null, 'calculator');
+
+export function getLineColor(name: BreakdownLine['name'], palette: Palette): string {
+  // The other eight lines use all eight tones.
+  return name === 'tax' ? palette.text : palette.tones[LINE_TONES[name]].ink;
+}
 
 /** Returns the cost lines that the job uses. Their amounts sum to its cost. */
 export function buildCostLines(quote: Quote, format: Format): BreakdownLine[] {
