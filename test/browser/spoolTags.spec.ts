@@ -60,6 +60,17 @@ test('a new spool of a known material is received into that material', async ({ 
   expect(await storedRecords(page, 'entry')).toMatchObject([{ itemId: 'petg', qty: '850' }]);
 });
 
+test('a part-used spool is received with the amount that its tag has left', async ({ page }) => {
+  await openWithStandIns(page, '/spool-tag');
+  await readTag(page, 'TigerTag part-used spool');
+
+  await button(page, /^Receive as a new material/).click();
+  await button(page, 'Save').click();
+
+  await expectPageTitle(page, 'Prusament PETG Signal Orange');
+  expect(await storedRecords(page, 'entry')).toMatchObject([{ qty: '850', usedBefore: '250' }]);
+});
+
 test('a linked tag opens its material', async ({ page }) => {
   await openWithStandIns(page, '/spool-tag');
   await seed(page, [item('petg', ORANGE_PETG)]);
