@@ -7,5 +7,7 @@ import App from '../App';
 export function mountApp(services: Services): void {
   // Off by default in browsers, where covered tabs would stay reachable by keyboard.
   enableScreens();
+  // Without a grant the browser may evict IndexedDB, the only copy of an unsynced workshop.
+  navigator.storage.persist();
   createRoot(document.getElementById('app') as HTMLElement).render(<App services={services} />);
 }
