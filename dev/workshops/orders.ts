@@ -1,9 +1,9 @@
 import { dayOf } from '@/domain/days';
 import { freezeMoney } from '@/domain/pricing/freeze';
-import { materialNeeds } from '@/domain/pricing/jobSize';
+import { materialNeeds, runsOf } from '@/domain/pricing/jobSize';
 import type { Job } from '@/domain/records/calculationFields';
 import type { Row } from '@/domain/records/kinds';
-import { ORDER_STATUSES } from '@/domain/records/orderFields';
+import { isActiveStatus, ORDER_STATUSES } from '@/domain/records/orderFields';
 import { getDeductionId } from '@/domain/stock/pendingDeductions';
 import { DAY, type WorkshopBuilder } from './builder';
 import { PRODUCTS } from './names';
@@ -32,8 +32,10 @@ function randomJob({ random, records }: WorkshopBuilder, materials: readonly Row
 
 function addOrder(builder: WorkshopBuilder, number: number, placedAt: number, job: Job) {
   const { random, records, now } = builder;
-  const settled = random.chance(0.05) ? 'cancelled' : 'delivered';
-  const status = now - placedAt < 21 * DAY ? random.pick(ORDER_STATUSES.slice(0, 6)) : settled;
+  const finalStatus = random.chance(0.05) ? 'cancelled' : 'delivered';
+  // Every third recent order is closed, so that the current month has revenue.
+  const isOpen = now - placedAt < 28 * DAY && number % 3 !== 1;
+  const status = isOpen ? random.pick(ORDER_STATUSES.filter(isActiveStatus)) : finalStatus;
   const statusAt = Math.min(now, placedAt + random.between(1, 6) * DAY);
   const clientId = random.pick(records.all('client')).id;
   const color = random.pick([null, null, 'red', 'green', 'blue'] as const);
@@ -67,29 +69,34 @@ function addOrder(builder: WorkshopBuilder, number: number, placedAt: number, jo
   return { line, usedAt: status === 'ready' || status === 'delivered' ? statusAt : null };
 }
 
-/** Orders spread evenly over the workshop's life. Those that are made have used their stock. */
-export function addOrders(builder: WorkshopBuilder, count: number): void {
+/** Adds the stock uses and the finished print job of `line`, completed at `completedAt`. */
+function addCompletedWork(builder: WorkshopBuilder, line: Row<'orderLine'>, completedAt: number) {
+  const { orderId, job } = line;
+  for (const [itemId, demand] of materialNeeds(job)) {
+    const qty = demand.toDecimal();
+    const fields = { itemId, qty, plannedQty: qty, at: completedAt, orderId, lineId: line.id };
+    const entryId = getDeductionId(line.id, itemId, 0);
+    builder.add('entry', { ...fields, type: 'use', voided: false }, completedAt, entryId);
+  }
+  for (const { machineId, seconds: plateSeconds } of job.machines) {
+    const seconds = runsOf(job).times(plateSeconds).round(0).toNumber();
+    const startedAt = completedAt - seconds * 1000;
+    const fields = { orderId, machineId, startedAt, seconds, endedAt: completedAt };
+    builder.add('printJob', { ...fields, state: 'finished' }, startedAt);
+  }
+}
+
+/** Adds `orderCount` evenly spaced orders. Ready and delivered ones have been printed. */
+export function addOrders(builder: WorkshopBuilder, orderCount: number): void {
   const materials = builder.records.all('item').filter(item => item.unit !== 'pcs');
-  const step = (builder.now - builder.start) / count;
-  const orders = Array.from({ length: count }, (_, index) =>
-    addOrder(
-      builder,
-      index + 1,
-      Math.round(builder.start + (index + 0.9) * step),
-      randomJob(builder, materials),
-    ),
-  );
-  for (const { line, usedAt: at } of orders) {
-    if (at !== null) {
-      materialNeeds(line.job).forEach((need, itemId) => {
-        const use = { itemId, qty: need.toDecimal(), at, orderId: line.orderId, lineId: line.id };
-        builder.add(
-          'entry',
-          { ...use, type: 'use', plannedQty: use.qty, voided: false },
-          at,
-          getDeductionId(line.id, itemId, 0),
-        );
-      });
+  const intervalMs = (builder.now - builder.start) / orderCount;
+  const orders = Array.from({ length: orderCount }, (_, index) => {
+    const placedAt = Math.round(builder.start + (index + 0.9) * intervalMs);
+    return addOrder(builder, index + 1, placedAt, randomJob(builder, materials));
+  });
+  for (const { line, usedAt } of orders) {
+    if (usedAt !== null) {
+      addCompletedWork(builder, line, usedAt);
     }
   }
 }

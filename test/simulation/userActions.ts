@@ -8,7 +8,7 @@ import { InjectedError } from './SimulatedDevice';
 export const SENTINEL_PRICE = '987.654';
 export const ITEM_IDS = ['pla', 'petg'];
 export const EDITED_FIELDS = ['name', 'shelf'];
-export const CLIENT_IDS = ['client0', 'client1', 'client2'];
+const CLIENT_IDS = ['client0', 'client1', 'client2'];
 
 export const INITIAL_CHANGES = [
   ...ITEM_IDS.map(id => item(id)),
