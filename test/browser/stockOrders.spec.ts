@@ -1,6 +1,6 @@
 import { accessFaults, button, expect, test } from '../support/app';
-import { entry, item } from '../support/records';
-import { PLA_SPOOL } from '../support/stock';
+import { entry, item, orderLine } from '../support/records';
+import { buildPlaJob, PLA_SPOOL } from '../support/stock';
 import {
   buildPlaOrder,
   fillSheet,
@@ -85,4 +85,41 @@ test.describe('an order that used 600 g of a receipt typed as 200', () => {
     await button(getTopSheet(page), /^Order #1/).click();
     await expect(getStockCard(page)).toContainText('Quoted cost$120.00Actual cost$12.00');
   });
+});
+
+test('a new back-dated receipt asks before it changes an order’s cost', async ({ page }) => {
+  const at = Date.now();
+  await openWithRecords(page, '/items/pla', [
+    item('pla'),
+    entry('spool', 'pla', 'receipt', '1000', { paid: '20', at }),
+    ...buildPlaOrder('600', '12'),
+    entry('line~pla~0', 'pla', 'use', '600', {
+      plannedQty: '600',
+      orderId: 'order',
+      lineId: 'line',
+      at,
+    }),
+  ]);
+  await button(page, 'Receive').click();
+  await fillSheet(page, { 'Total paid': '30' });
+  await button(page, /^Date: /).click();
+  await button(page, 'Previous month').click();
+  await getTopSheet(page).getByText('15', { exact: true }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Order #1: $12.00 → $18.00')).toBeVisible();
+});
+
+test('a failed print on an order with two lines takes the selected line’s plate', async ({
+  page,
+}) => {
+  const secondLine = orderLine('second', 'order', { name: 'Lid', job: buildPlaJob('40') });
+  await openWithRecords(page, '/orders/order', [
+    ...PLA_SPOOL,
+    ...buildPlaOrder('150', '3'),
+    secondLine,
+  ]);
+  await button(page, 'Failed print').click();
+  await page.getByRole('radio', { name: 'Lid' }).click();
+  await submitSheet(page, { 'Failed at': '50' });
+  await expect(getStockCard(page)).toContainText('-20 g');
 });
