@@ -65,14 +65,19 @@ class Table {
     });
   }
 
-  /** Built on first use, then kept up to date. */
-  index(field: string): Index {
-    const known = this.indexes.get(field);
-    if (known) {
-      return known;
+  /** Builds the index of `field` on first use. `set` keeps it up to date. */
+  getIndex(field: string): Index {
+    const cachedIndex = this.indexes.get(field);
+    if (cachedIndex) {
+      return cachedIndex;
     }
     const index: Index = new Map();
-    this.everything.rows.forEach((row, id) => groupIn(index, row[field]).set(id, row));
+    this.everything.rows.forEach((row, id) => {
+      // `where` looks up strings only, and most rows lack an optional field such as `orderId`.
+      if (typeof row[field] === 'string') {
+        groupIn(index, row[field]).set(id, row);
+      }
+    });
     this.indexes.set(field, index);
     return index;
   }
@@ -101,7 +106,7 @@ export class RecordSet implements Records {
   }
 
   where<K extends Kind>(kind: K, field: keyof Row<K> & string, value: string) {
-    const rows = this.table(kind).index(field).get(value)?.list() ?? NO_ROWS;
+    const rows = this.table(kind).getIndex(field).get(value)?.list() ?? NO_ROWS;
     return rows as readonly Row<K>[];
   }
 
