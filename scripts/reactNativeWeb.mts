@@ -51,7 +51,11 @@ export function reactNativeWeb(): Plugin[] {
             plugins: [worklets],
           },
         },
-        build: { rolldownOptions: { moduleTypes }, chunkSizeWarningLimit: 3000 },
+        build: {
+          // Libraries' 'use client' directives have no meaning without server components.
+          rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+          chunkSizeWarningLimit: 3000,
+        },
       };
     },
   };
