@@ -26,8 +26,9 @@ export function listComponents(records: Records, model: Model): { item: Item; qt
 }
 
 /** Returns the template that supplies the rates and pricing of `model`, if it has one. */
-export function getModelSource(model: Model | undefined): Source | null {
-  return model?.templateId ? { kind: 'template', id: model.templateId } : null;
+export function getModelSource(records: Records, model: Model | undefined): Source | null {
+  const template = records.get('template', model?.templateId);
+  return template ? { kind: 'template', id: template.id } : null;
 }
 
 function buildStockLine(item: Item, qty: Numeric): Job['materials'][number] {

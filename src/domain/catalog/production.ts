@@ -20,7 +20,7 @@ export function planProduction(records: Records, modelId: string, quantity: numb
   const model = requireModel(records, modelId);
   const orderJob = buildModelJob(records, modelId, quantity);
   const extras = orderJob.extras.filter(extra => !isSaleExtra(extra));
-  const calculation = { job: { ...orderJob, extras }, source: getModelSource(model) };
+  const calculation = { job: { ...orderJob, extras }, source: getModelSource(records, model) };
   const { cost } = freezeMoney(records, calculation, null);
   return { ...calculation, cost, itemId: model.itemId, lineId: null };
 }

@@ -59,7 +59,7 @@ export function buildLine(records: Records, source: LineSource, quantity: number
       return {
         name,
         job: buildModelJob(records, id, quantity),
-        source: getModelSource(requireModel(records, id)),
+        source: getModelSource(records, requireModel(records, id)),
         modelId: id,
         soldFromStock: false,
       };
@@ -68,7 +68,7 @@ export function buildLine(records: Records, source: LineSource, quantity: number
       return {
         name,
         job: buildStockSaleJob(records, id, quantity),
-        source: getModelSource(model),
+        source: getModelSource(records, model),
         modelId: model?.id ?? null,
         soldFromStock: true,
       };

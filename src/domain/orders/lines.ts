@@ -1,6 +1,6 @@
 import type { Decimal } from '../numbers/exact';
 import { jobOf } from '../pricing/calculation';
-import { freezeMoney, freezePrice } from '../pricing/freeze';
+import { buildLineTerms, freezeMoney, freezePrice } from '../pricing/freeze';
 import { buildPriceInput } from '../pricing/priceInput';
 import { priceJob } from '../pricing/priceJob';
 import type { QuotedPrice, Source } from '../records/calculationFields';
@@ -58,9 +58,9 @@ export function calculateManualPrice(
   clientId: string | null,
   listUnitPrice: Decimal,
 ): QuotedPrice | null {
-  const calculation = source ? records.get(source.kind, source.id) : undefined;
+  const terms = buildLineTerms(records, source, clientId);
   const pricing = { mode: 'manual', value: listUnitPrice } as const;
-  const input = buildPriceInput(records, job, { ...calculation, clientId, pricing });
+  const input = buildPriceInput(records, job, { ...terms, pricing });
   const { price } = priceJob(input);
   return price ? freezePrice(price, input) : null;
 }

@@ -1,11 +1,13 @@
 import { exact, sum, sumIfKnown, ZERO, type Exact } from '../numbers/exact';
-import type { Job, QuotedCost, QuotedPrice, Source } from '../records/calculationFields';
+import type { Job, Pricing, QuotedCost, QuotedPrice, Source } from '../records/calculationFields';
 import type { Records } from '../records/records';
 import { isSaleExtra } from '../stock/jobDemand';
 import type { Cost } from './cost';
+import { buildClientPatch, type CalculationPatch } from './edits';
 import type { Price, SaleTerms } from './price';
 import { buildPriceInput } from './priceInput';
 import { priceJob } from './priceJob';
+import { isEmptyJob } from './quote';
 
 const serializeAmount = (value: Exact | null) => value?.toDecimal() ?? null;
 
@@ -51,21 +53,52 @@ interface Unpriced {
   soldFromStock?: boolean;
 }
 
+/** Replaces the pricing of a deleted calculation: the default markup would be a wrong price. */
+export const UNSET_PRICING: Pricing = { mode: 'manual', value: null };
+
+/** Returns the terms of `source` as they are after selecting `clientId` in the calculator. */
+export function buildLineTerms(
+  records: Records,
+  source: Source | null,
+  clientId: string | null,
+): CalculationPatch {
+  if (!source) {
+    return { clientId };
+  }
+  const calculation = records.get(source.kind, source.id);
+  if (!calculation) {
+    return { clientId, pricing: UNSET_PRICING };
+  }
+  if (calculation.clientId === clientId) {
+    return calculation;
+  }
+  return { ...calculation, ...buildClientPatch(records, clientId) };
+}
+
+function isCostMissing(job: Job, cost: Cost): boolean {
+  return cost.total?.isZero() === true && (cost.omitted.length > 0 || isEmptyJob(job));
+}
+
 /**
- * The money of an order line or production run, from its plain fields alone. A
- * device that sees money calls this; for any other, the server does.
+ * Derives the money of an order line or production run from its plain fields. It runs on the
+ * device with "See money", and on the server without.
  */
 export function freezeMoney(
   records: Records,
   { job, source, soldFromStock }: Unpriced,
   clientId: string | null,
 ): { cost: QuotedCost; price: QuotedPrice | null } {
-  const input = buildPriceInput(records, job, {
-    ...(source && records.get(source.kind, source.id)),
-    clientId,
-    // What stands on the shelf can no longer fail.
-    ...(soldFromStock && { failurePct: '0' }),
-  });
+  const terms = buildLineTerms(records, source, clientId);
+  // Finished goods need no failure allowance.
+  const input = buildPriceInput(
+    records,
+    job,
+    soldFromStock ? { ...terms, failurePct: '0' } : terms,
+  );
   const { cost, price } = priceJob(input);
-  return { cost: freezeCost(cost), price: price && freezePrice(price, input) };
+  const dependsOnMissingCost = input.pricing.mode !== 'manual' && isCostMissing(job, cost);
+  if (!price || dependsOnMissingCost) {
+    return { cost: freezeCost(cost), price: null };
+  }
+  return { cost: freezeCost(cost), price: freezePrice(price, input) };
 }

@@ -1,5 +1,6 @@
 import { isFreeOfMoney } from '../access/reading';
-import { freezeMoney } from '../pricing/freeze';
+import { buildClientPatch } from '../pricing/edits';
+import { freezeMoney, UNSET_PRICING } from '../pricing/freeze';
 import type { Change } from '../records/change';
 import type { AnyRow, Fields } from '../records/kinds';
 import { fieldsOf } from '../records/merge';
@@ -7,20 +8,36 @@ import type { Records } from '../records/records';
 
 type Values = Record<string, unknown>;
 
-function copiedMoney(records: Records, { source }: Fields<'draft'>): Values {
-  const original = source && records.get(source.kind, source.id);
+function copySourceMoney(records: Records, { source }: Fields<'draft'>): Values {
+  if (!source) {
+    return {};
+  }
+  const original = records.get(source.kind, source.id);
+  if (!original) {
+    return { pricing: UNSET_PRICING };
+  }
   return Object.fromEntries(
-    Object.entries(original ? fieldsOf(original) : {}).filter(
-      ([name]) => !isFreeOfMoney('draft', name),
-    ),
+    Object.entries(fieldsOf(original)).filter(([name]) => !isFreeOfMoney('draft', name)),
   );
 }
 
-/** The money that belongs to a change whose author cannot see any. */
-export function missingMoney(records: Records, change: Change, row: AnyRow | undefined): Values {
+/** True for a record that was queued without "See money", whatever its author's role is now. */
+export function isCreatedWithoutMoney({ op, kind, fields }: Change): boolean {
+  return op === 'create' && Object.keys(fields).every(name => isFreeOfMoney(kind, name));
+}
+
+/** Returns the money fields that `change` would hold if its author had "See money". */
+export function deriveMoneyFields(
+  records: Records,
+  change: Change,
+  row: AnyRow | undefined,
+): Values {
   const { kind, op, fields } = change;
   if (op === 'create' && (kind === 'draft' || kind === 'template')) {
-    return copiedMoney(records, fields as Fields<'draft'>);
+    return copySourceMoney(records, fields as Fields<'draft'>);
+  }
+  if (kind === 'draft' && typeof fields.clientId === 'string') {
+    return buildClientPatch(records, fields.clientId);
   }
   if (kind === 'orderLine' && 'job' in fields) {
     const line = { ...row, ...fields } as Fields<'orderLine'>;

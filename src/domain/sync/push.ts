@@ -7,7 +7,7 @@ import { nextStamp, stampTime, type Stamp } from '../records/stamp';
 import { invalidField } from '../records/validate';
 import { admitToSync } from './admit';
 import { commitOf, type WorkshopDatabase } from './database';
-import { missingMoney } from './fillMoney';
+import { deriveMoneyFields, isCreatedWithoutMoney } from './fillMoney';
 import { orderNumbering, proposedNumber } from './orderNumbers';
 import {
   changeSetSchema,
@@ -67,8 +67,11 @@ async function applySet(
       continue;
     }
     const fields = { ...change.fields };
-    if (!member.access.seeMoney) {
-      Object.assign(fields, await copy.compute(records => missingMoney(records, change, before)));
+    if (!member.access.seeMoney || (!bulk && isCreatedWithoutMoney(change))) {
+      Object.assign(
+        fields,
+        await copy.compute(records => deriveMoneyFields(records, change, before)),
+      );
     }
     const proposed = proposedNumber(change);
     const given = proposed && (await grantNumber(proposed));

@@ -35,6 +35,15 @@ test("an order from a calculation applies its client's discount", async () => {
   expect(getTotal(replica)).toBe('27');
 });
 
+test("a discount typed after selecting the client replaces the client's", async () => {
+  const replica = await openReplica([
+    client('reseller', { discountPct: '20' }),
+    ...createKeychainWorkshop({ clientId: 'reseller', discountPct: '0' }),
+  ]);
+  await replica.commit(orderKeychain);
+  expect(getTotal(replica)).toBe('10');
+});
+
 test('a deleted calculation is refused', async () => {
   const replica = await openReplica();
   await expect(replica.commit(orderKeychain)).rejects.toThrow('orders:errors.calculationMissing');
@@ -116,6 +125,15 @@ describe('line sources', () => {
       cost: { total: '6' },
       price: { total: '20' },
     });
+  });
+
+  test('a model whose template was deleted takes the default markup', async () => {
+    const replica = await openReplica(createVaseCatalog());
+    await replica.commit(() => [remove('template', 'keychain')]);
+    const [source] = listLineSources(replica.records, 'catalog');
+    const line = buildLine(replica.records, source, 2);
+    await replica.commit(createOrder('order', EMPTY_ORDER_DETAILS, [line]));
+    expect(getTotal(replica)).toBe('3');
   });
 
   test('a typed price replaces the calculated one', async () => {
