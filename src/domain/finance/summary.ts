@@ -6,7 +6,7 @@ import {
   sumEntryCosts,
 } from '../stock/actualCost';
 import { filterConsumption } from '../stock/entry';
-import { isLineInStock } from '../stock/productionRuns';
+import { isLineInStock, listSoldLines } from '../stock/productionRuns';
 import { isInPeriod, type Period } from './period';
 import { calculateRevenue, type PeriodRevenue } from './revenue';
 import { calculateSaleProfit, type OrderSale } from './sale';
@@ -42,8 +42,8 @@ function calculateCancelledOrderCost(records: Records, period: Period): Exact | 
   const entries = records
     .where('order', 'status', 'cancelled')
     .filter(order => isInPeriod(order.statusAt, period))
-    // `calculateWasteOutsideOrders` covers the entries of an order without lines.
-    .filter(order => records.where('orderLine', 'orderId', order.id).length > 0)
+    // `calculateWasteOutsideOrders` covers the entries of an order without sold lines.
+    .filter(order => listSoldLines(records, order.id).length > 0)
     .flatMap(order => filterConsumption(records.where('entry', 'orderId', order.id)))
     .filter(entry => entry.lineId === undefined || !isLineInStock(records, entry.lineId));
   return sumEntryCosts(records, entries);

@@ -24,12 +24,13 @@ export function moveOrder(orderId: string, status: OrderStatus): Action {
   };
 }
 
-/** Restores the status of `previousOrder` and voids only the deductions in `moveChanges`. */
+/** Restores `previousOrder`'s status and voids only the deductions that `moveChanges` created. */
 export function undoOrderMove(previousOrder: Row<'order'>, moveChanges: readonly Change[]): Action {
   return context => {
     const { id, status, statusAt } = previousOrder;
+    const createdIds = moveChanges.filter(({ op }) => op === 'create').map(change => change.id);
     const voidedDeductions = listUndoableDeductions(context.records, id)
-      .filter(entry => moveChanges.some(change => change.id === entry.id))
+      .filter(entry => createdIds.includes(entry.id))
       .map(entry => update('entry', entry.id, { voided: true, deductWhenReady: true }));
     return [...setOrderStatus(id, status, statusAt)(context), ...voidedDeductions];
   };

@@ -47,6 +47,8 @@ export const entryFields = {
   lineId: plain(id.optional()),
   /** Set on an order's deduction: its original `qty`, which corrections leave unchanged. */
   plannedQty: plain(qty.optional()),
+  /** Set on an order's deduction: the demand of its line at a quantity of 1. */
+  pieceQty: plain(qty.optional()),
   /** Set on a deduction that was undone before its order was ready. */
   deductWhenReady: plain(z.boolean().optional()),
   productionId: plain(id.optional()),

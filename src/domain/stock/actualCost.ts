@@ -1,9 +1,17 @@
 import { exact, sumIfKnown, type Exact } from '../numbers/exact';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
-import { filterConsumption, type Entry } from './entry';
+import { filterConsumption, isDeduction, type Entry } from './entry';
 import { getMovement, getStock, listMovementsInRange, sumOtherProductionCosts } from './getStock';
-import { isUnassigned, listLiveDeductions, listPendingDeductions } from './pendingDeductions';
+import type { Demand } from './jobDemand';
+import {
+  isUnassigned,
+  listLiveDeductions,
+  listPendingDeductions,
+  type PendingDeduction,
+} from './pendingDeductions';
+import { listSoldLines } from './productionRuns';
+import { FifoQueue } from './queue';
 
 type OrderLine = Row<'orderLine'>;
 
@@ -12,29 +20,32 @@ export function sumEntryCosts(records: Records, entries: readonly Entry[]): Exac
   return sumIfKnown(entries.map(entry => getMovement(records, entry)?.taken?.cost));
 }
 
-function isFirstLine(records: Records, line: OrderLine): boolean {
-  return records.where('orderLine', 'orderId', line.orderId).every(other => line.id <= other.id);
+function isFirstSoldLine(records: Records, line: OrderLine): boolean {
+  const lineIds = listSoldLines(records, line.orderId).map(({ id }) => id);
+  return lineIds.sort()[0] === line.id;
 }
 
-/** Also true if the line is about to take over the deduction of a removed line. */
-function isLineDeducted(records: Records, line: OrderLine): boolean {
-  const deductions = listLiveDeductions(records, line.orderId);
-  if (deductions.length === 0) {
-    return false;
+/** Returns the pending deductions of `line` if any of them takes over a removed line's entry. */
+function listTakeoverDeductions(records: Records, line: OrderLine): PendingDeduction[] {
+  if (!listLiveDeductions(records, line.orderId).some(entry => isUnassigned(records, entry))) {
+    return [];
   }
-  if (deductions.some(entry => entry.lineId === line.id)) {
-    return true;
-  }
-  return listPendingDeductions(records, line.orderId).some(
-    deduction => deduction.line.id === line.id && deduction.reusedEntry !== undefined,
+  const deductions = listPendingDeductions(records, line.orderId).filter(
+    deduction => deduction.line.id === line.id,
   );
+  return deductions.some(deduction => deduction.reusedEntry) ? deductions : [];
 }
 
-/** Entries with no line, or whose line was removed, count on the order's first line. */
+function estimateDemandCost(records: Records, { itemId, qty }: Demand): Exact | null {
+  const stock = getStock(records, itemId);
+  return new FifoQueue(stock.places, stock.lots).take(qty, stock.newestPrice).cost;
+}
+
+/** Entries with no line, or whose line was removed, count on the order's first sold line. */
 function listLineConsumption(records: Records, line: OrderLine): Entry[] {
   return filterConsumption(records.where('entry', 'orderId', line.orderId)).filter(
     entry =>
-      entry.lineId === line.id || (isUnassigned(records, entry) && isFirstLine(records, line)),
+      entry.lineId === line.id || (isUnassigned(records, entry) && isFirstSoldLine(records, line)),
   );
 }
 
@@ -48,7 +59,9 @@ export function calculateActualCost(records: Records, line: OrderLine): Exact | 
     return null;
   }
   const entries = listLineConsumption(records, line);
-  const isDeducted = isLineDeducted(records, line);
+  const takeoverDeductions = listTakeoverDeductions(records, line);
+  const hasOwnDeduction = entries.some(entry => entry.lineId === line.id && isDeduction(entry));
+  const isDeducted = hasOwnDeduction || takeoverDeductions.length > 0;
   if (entries.length === 0 && !isDeducted) {
     return cost.total === null ? null : exact(cost.total);
   }
@@ -58,7 +71,10 @@ export function calculateActualCost(records: Records, line: OrderLine): Exact | 
     sumEntryCosts(records, entries),
   ];
   if (isDeducted) {
-    return sumIfKnown(recordedCosts);
+    const remainingCosts = takeoverDeductions
+      .filter(deduction => !deduction.reusedEntry)
+      .map(deduction => estimateDemandCost(records, deduction));
+    return sumIfKnown([...recordedCosts, ...remainingCosts]);
   }
   // The line has yet to deduct its own stock, so the quoted figures for it still apply.
   const hasWaste = entries.some(entry => entry.type === 'waste');
@@ -75,9 +91,8 @@ function isWasteOutsideOrders(records: Records, entry: Entry): boolean {
   if (entry.orderId === undefined) {
     return entry.type !== 'use';
   }
-  // No line is left to carry the cost of a deleted or emptied order's entries.
-  const hasLines = records.where('orderLine', 'orderId', entry.orderId).length > 0;
-  return !hasLines && isUnassigned(records, entry);
+  // No line carries the cost if the order was deleted, emptied or wholly moved to stock.
+  return isUnassigned(records, entry) && listSoldLines(records, entry.orderId).length === 0;
 }
 
 /**

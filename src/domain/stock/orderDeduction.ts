@@ -36,6 +36,7 @@ export function buildDeductionChange(deduction: PendingDeduction, timestamp: num
     itemId: deduction.itemId,
     qty,
     plannedQty: qty,
+    pieceQty: deduction.pieceQty,
     at: timestamp,
     voided: false,
     orderId: deduction.line.orderId,

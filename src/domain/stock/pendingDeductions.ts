@@ -1,4 +1,4 @@
-import { sum } from '../numbers/exact';
+import { exact, sum, type Decimal } from '../numbers/exact';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { isDeduction, type Entry } from './entry';
@@ -12,9 +12,11 @@ type OrderLine = Row<'orderLine'>;
 export interface PendingDeduction extends Demand {
   entryId: string;
   line: OrderLine;
+  /** The demand of `line` for the item at a quantity of 1. */
+  pieceQty: Decimal;
   /** False if the previous generation was voided without `deductWhenReady`. */
   isAutomatic: boolean;
-  /** A removed line's deduction of the same item and quantity, which this line takes over. */
+  /** A removed line's deduction of the same part, which this line takes over. */
   reusedEntry?: Entry;
 }
 
@@ -41,6 +43,7 @@ export function listLiveDeductions(records: Records, orderId: string): Entry[] {
 
 function listPendingLineDeductions(records: Records, line: OrderLine): PendingDeduction[] {
   const liveDeductions = listLiveDeductions(records, line.orderId);
+  const pieceDemand = calculateJobDemand({ ...line.job, quantity: 1 });
   return calculateJobDemand(line.job)
     .map(({ itemId, qty }) => {
       const deductedQuantities = liveDeductions
@@ -53,6 +56,7 @@ function listPendingLineDeductions(records: Records, line: OrderLine): PendingDe
         line,
         itemId,
         qty: qty.minus(sum(deductedQuantities)),
+        pieceQty: pieceDemand.find(demand => demand.itemId === itemId)?.qty.toDecimal() ?? '0',
         isAutomatic: !latest?.voided || latest.deductWhenReady === true,
       };
     })
@@ -67,21 +71,46 @@ export function isUnassigned(records: Records, entry: Entry): boolean {
   return !records.get('orderLine', entry.lineId) && !isLineInStock(records, entry.lineId);
 }
 
+/** A removed line keeps no job, so its part is recognized by the amount per piece or in total. */
+function isSamePart(entry: Entry, deduction: PendingDeduction): boolean {
+  if (entry.itemId !== deduction.itemId) {
+    return false;
+  }
+  return entry.pieceQty === deduction.pieceQty || entry.plannedQty === deduction.qty.toDecimal();
+}
+
+/** Splits `deduction` into the entries that it takes out of `unassignedEntries` and a remainder. */
+function takeOverEntries(
+  deduction: PendingDeduction,
+  unassignedEntries: Set<Entry>,
+): PendingDeduction[] {
+  const parts: PendingDeduction[] = [];
+  let remainingQty = deduction.qty;
+  for (const entry of unassignedEntries) {
+    if (remainingQty.isPositive() && isSamePart(entry, deduction)) {
+      const qty = exact(entry.plannedQty ?? entry.qty);
+      parts.push({ ...deduction, qty, reusedEntry: entry });
+      remainingQty = remainingQty.minus(qty);
+      unassignedEntries.delete(entry);
+    }
+  }
+  if (remainingQty.isPositive()) {
+    parts.push({ ...deduction, qty: remainingQty });
+  }
+  return parts;
+}
+
 export function listPendingDeductions(records: Records, orderId: string): PendingDeduction[] {
   const deductions = records
     .where('orderLine', 'orderId', orderId)
     .flatMap(line => listPendingLineDeductions(records, line))
     .sort((a, b) => (a.entryId < b.entryId ? -1 : 1));
 
-  // A line is repriced by removing it and adding it again, which must not deduct a second time.
-  let unassignedEntries = listLiveDeductions(records, orderId)
-    .filter(entry => isUnassigned(records, entry))
-    .sort(compareEntries);
-  return deductions.map(deduction => {
-    const reusedEntry = unassignedEntries.find(
-      entry => entry.itemId === deduction.itemId && entry.plannedQty === deduction.qty.toDecimal(),
-    );
-    unassignedEntries = unassignedEntries.filter(entry => entry !== reusedEntry);
-    return { ...deduction, reusedEntry };
-  });
+  // A price or quantity is changed by replacing the line, which must not deduct a second time.
+  const unassignedEntries = new Set(
+    listLiveDeductions(records, orderId)
+      .filter(entry => isUnassigned(records, entry))
+      .sort(compareEntries),
+  );
+  return deductions.flatMap(deduction => takeOverEntries(deduction, unassignedEntries));
 }

@@ -80,3 +80,10 @@ export function findLineReceipt(records: Records, lineId: string): Entry | undef
 export function isLineInStock(records: Records, lineId: string): boolean {
   return findLineReceipt(records, lineId) !== undefined;
 }
+
+/** Returns the lines of `orderId` that go to its client: all but those moved to stock. */
+export function listSoldLines(records: Records, orderId: string): Row<'orderLine'>[] {
+  return records
+    .where('orderLine', 'orderId', orderId)
+    .filter(line => !isLineInStock(records, line.id));
+}

@@ -1,4 +1,6 @@
 import { createOrderFromCalculation } from '@/domain/orders/createOrder';
+import { addOrderLine, removeOrderLine } from '@/domain/orders/editOrder';
+import { buildCalculationLine } from '@/domain/orders/lines';
 import { moveOrder, undoOrderMove } from '@/domain/orders/moveOrder';
 import { listStatusChanges } from '@/domain/orders/status';
 import { getStock } from '@/domain/stock/getStock';
@@ -59,6 +61,16 @@ test('an order deducts again when it reaches Ready after an undone move', async 
 test('undo keeps a deduction made before the move', async () => {
   const replica = await openKeychainOrder();
   await replica.commit(deductOrderStockManually('order'));
+  await moveAndUndo(replica, 'ready');
+  expect(getGramsLeft(replica)).toBe('900');
+});
+
+test('undo keeps the deduction of a line that was replaced before the move', async () => {
+  const replica = await openKeychainOrder();
+  const { records } = replica;
+  await replica.commit(deductOrderStockManually('order'));
+  await replica.commit(removeOrderLine(records.all('orderLine')[0].id));
+  await replica.commit(addOrderLine('order', buildCalculationLine(records, KEYCHAIN_SOURCE)));
   await moveAndUndo(replica, 'ready');
   expect(getGramsLeft(replica)).toBe('900');
 });

@@ -40,6 +40,15 @@ describe('the actual cost', () => {
       [deductStock, removeLine('line'), addOrderLine('second', buildPlaJob('150'))],
       '3',
     ],
+    [
+      'includes the pieces that a larger replacement has yet to deduct',
+      [
+        deductStock,
+        removeLine('line'),
+        addOrderLine('second', buildPlaJob('150', { quantity: 3 })),
+      ],
+      '9',
+    ],
     ['includes waste', [deductStock, addWaste], '14.8'],
     ['keeps the quoted material while only waste is logged', [addWaste], '14.8'],
     ['returns to the quoted cost on undo', [deductStock, undoOrderDeduction('order')], '14'],

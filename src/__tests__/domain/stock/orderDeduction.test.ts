@@ -28,6 +28,7 @@ const moveToReady = context => [
 const setQuantity = quantity => () => [
   update('orderLine', 'line', { job: buildPlaJob('150', { quantity }) }),
 ];
+const addPieces = (lineId, quantity) => addOrderLine(lineId, buildPlaJob('150', { quantity }));
 const removeLine = () => [remove('orderLine', 'line')];
 
 async function runActions(...actions) {
@@ -102,6 +103,34 @@ describe('an order for 150 g of a 1,000 g spool', () => {
         moveToReady,
       ],
       '700',
+    ],
+    [
+      'deducts only the difference when its line is replaced by a larger one',
+      [deductManually, removeLine, addPieces('second', 3), deductManually],
+      '550',
+    ],
+    [
+      'deducts only the difference when its line is replaced twice',
+      [
+        deductManually,
+        removeLine,
+        addPieces('second', 3),
+        deductManually,
+        () => [remove('orderLine', 'second')],
+        addPieces('third', 4),
+        deductManually,
+      ],
+      '400',
+    ],
+    [
+      'deducts nothing more when its line is replaced by a smaller one',
+      [setQuantity(3), deductManually, removeLine, addPieces('second', 2), deductManually],
+      '550',
+    ],
+    [
+      'deducts in full when its line is replaced by another part',
+      [deductManually, removeLine, addOrderLine('second', buildPlaJob('200')), deductManually],
+      '650',
     ],
     ['keeps the use of a removed line', [deductManually, removeLine], '850'],
     [
