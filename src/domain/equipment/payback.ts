@@ -69,7 +69,8 @@ export function calculatePayback(records: Records, machine: Row<'machine'>): Pay
   let unknownLineCount = 0;
   for (const { line, machineIndex } of listDeliveredUses(records, machine.id)) {
     wear = wear.plus(line.cost?.wearByMachine[machineIndex] ?? ZERO);
-    const lineProfit = machineIndex === PRINTER_INDEX ? calculateLineProfit(records, line) : ZERO;
+    const isLinePrinter = machine.type === 'printer' && machineIndex === PRINTER_INDEX;
+    const lineProfit = isLinePrinter ? calculateLineProfit(records, line) : ZERO;
     if (lineProfit === null) {
       unknownLineCount += 1;
     } else {

@@ -118,3 +118,9 @@ test('hours sold count the plate time once for each run', async () => {
   const records = await openRecords(buildDeliveredOrder(1, [{ ...LINE, job }]));
   expect(calculateHoursSold(records, 'mk4').toDecimal()).toBe('5');
 });
+
+test('a dryer earns no profit on a line without a printer', async () => {
+  const line = { ...LINE, job: buildJobOnMachines(['dryer']) };
+  const { profit } = await getPayback('dryer', buildDeliveredOrder(1, [line]));
+  expect(profit.toDecimal()).toBe('0');
+});
