@@ -10,6 +10,7 @@ import {
   storedRecords,
   test,
 } from '../support/app';
+import { pickFile } from '../support/forms';
 import { client } from '../support/records';
 
 async function readAllRecords(page) {
@@ -28,13 +29,6 @@ async function downloadBackup(page) {
   return readFileSync(await download.path());
 }
 
-async function selectBackup(page, buffer) {
-  const chooserEvent = page.waitForEvent('filechooser');
-  await button(page, 'Choose a backup file').click();
-  const chooser = await chooserEvent;
-  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
-}
-
 test('acceptance 12: backup offline, wipe and restore returns all records', async ({
   page,
   context,
@@ -50,7 +44,7 @@ test('acceptance 12: backup offline, wipe and restore returns all records', asyn
   await button(page, 'Erase').click();
   await expect.poll(() => storedRecords(page, 'order')).toEqual([]);
 
-  await selectBackup(page, backup);
+  await pickFile(page, 'Choose a backup file', 'backup.json', backup);
   await expect(page.getByRole('dialog')).toContainText(/Sample Workshop.*Orders60Clients8/);
   await button(page, 'Replace and restore').click();
   await expect(page.getByText('Backup restored')).toBeVisible();
@@ -64,7 +58,12 @@ test('a truncated backup is refused with its reason and changes nothing', async 
   await page.goto('/backup');
   await seed(page, [client('ada')]);
   const backup = await downloadBackup(page);
-  await selectBackup(page, backup.subarray(0, backup.length - 30));
+  await pickFile(
+    page,
+    'Choose a backup file',
+    'backup.json',
+    backup.subarray(0, backup.length - 30),
+  );
   await expect(
     page.getByText('This backup is cut short or damaged. Nothing was changed.'),
   ).toBeVisible();

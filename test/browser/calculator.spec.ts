@@ -1,15 +1,14 @@
 import { accessFaults, button, choose, expect, field, openTab, test } from '../support/app';
 import {
-  fillFields,
   getCostLine,
   getPrice,
   getProfit,
   getResults,
   openCalculator,
   openSampleDraft,
-  submitSheet,
   toggleFold,
 } from '../support/calculatorPage';
+import { fillFields, submitSheet } from '../support/forms';
 import { entry, item, printer, T0 } from '../support/records';
 
 const RESIN_CHANGES = [

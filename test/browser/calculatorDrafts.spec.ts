@@ -1,14 +1,8 @@
 import { create, update } from '@/domain/records/change';
 import { accessFaults, button, expect, field, seed, storedRecords, test } from '../support/app';
 import { buildCalculation, buildDraftChange } from '../support/calculator';
-import {
-  fillFields,
-  getPrice,
-  openCalculator,
-  openSampleDraft,
-  submitSheet,
-  toggleFold,
-} from '../support/calculatorPage';
+import { getPrice, openCalculator, openSampleDraft, toggleFold } from '../support/calculatorPage';
+import { fillFields, submitSheet } from '../support/forms';
 
 const LISTED_CALCULATIONS = [
   create('template', 'hook', buildCalculation({ name: 'Hook', quantity: 3 })),

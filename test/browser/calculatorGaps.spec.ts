@@ -6,9 +6,9 @@ import {
   getResults,
   openCalculator,
   openSampleDraft,
-  submitSheet,
   toggleFold,
 } from '../support/calculatorPage';
+import { submitSheet } from '../support/forms';
 import { settings } from '../support/records';
 
 const HALF_FILLED_LINE = { 'material:1': { itemId: null, qty: '20' } };

@@ -10,14 +10,13 @@ import {
   test,
 } from '../support/app';
 import {
-  fillFields,
   getCostLine,
   getPrice,
   getProfit,
   openSampleDraft,
-  submitSheet,
   toggleFold,
 } from '../support/calculatorPage';
+import { fillFields, submitSheet } from '../support/forms';
 import { buildFees } from '../support/pricing';
 import { client } from '../support/records';
 

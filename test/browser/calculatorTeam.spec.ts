@@ -2,8 +2,9 @@ import { create } from '@/domain/records/change';
 import { createWorkshop } from '../../dev/server/fixtures';
 import { button, expect, field, openTab, storedRecords } from '../support/app';
 import { buildCalculation, WORKSHOP_CHANGES } from '../support/calculator';
-import { fillFields, toggleFold } from '../support/calculatorPage';
+import { toggleFold } from '../support/calculatorPage';
 import { test } from '../support/cloudApp';
+import { fillFields } from '../support/forms';
 
 const TEMPLATE = buildCalculation({
   name: 'Hook',

@@ -1,8 +1,17 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { create, update } from '@/domain/records/change';
-import { accessFaults, button, expect, field, seed, storedRecords, test } from '../support/app';
-import { capturePrintedHtml, openSeededPage, printPdf } from '../support/orderPages';
+import {
+  accessFaults,
+  button,
+  expect,
+  field,
+  openSeededPage,
+  seed,
+  storedRecords,
+  test,
+} from '../support/app';
+import { capturePrintedHtml, printPdf } from '../support/orderPages';
 import { CLIENT_BILLING, createTaxedLine, MARKUP_NAME, WORKSHOP_BILLING } from '../support/orders';
 import { client, order, settings } from '../support/records';
 

@@ -1,12 +1,14 @@
 import { update } from '@/domain/records/change';
-import { accessFaults, button, expect, seed, storedRecords, test } from '../support/app';
 import {
-  expectDragPreviewAt,
-  getCenter,
-  getColumn,
-  getOrderCard,
+  accessFaults,
+  button,
+  expect,
   openSeededPage,
-} from '../support/orderPages';
+  seed,
+  storedRecords,
+  test,
+} from '../support/app';
+import { expectDragPreviewAt, getCenter, getColumn, getOrderCard } from '../support/orderPages';
 import { order } from '../support/records';
 
 const TOUCH_STEP_COUNT = 8;

@@ -1,5 +1,14 @@
-import { accessFaults, button, choose, expect, field, storedRecords, test } from '../support/app';
-import { getOrderCard, openSeededPage } from '../support/orderPages';
+import {
+  accessFaults,
+  button,
+  choose,
+  expect,
+  field,
+  openSeededPage,
+  storedRecords,
+  test,
+} from '../support/app';
+import { addPayment, getOrderCard } from '../support/orderPages';
 import {
   buildCost,
   buildPrice,
@@ -21,13 +30,6 @@ function createPrintOrder(grams) {
     order('order', 1, { status: 'printing' }),
     orderLine('line', 'order', { job: printJob, price: buildPrice('10'), cost: buildCost('4') }),
   ];
-}
-
-async function addPayment(page, kind, amount) {
-  await button(page, 'Add payment').click();
-  await page.getByRole('radio', { name: kind, exact: true }).click();
-  await field(page, 'Amount').fill(amount);
-  await button(page, 'Save').click();
 }
 
 async function startTimer(page) {

@@ -11,14 +11,9 @@ import {
   test,
 } from '../support/app';
 import { buildDraftChange, WORKSHOP_CHANGES } from '../support/calculator';
+import { pickFile } from '../support/forms';
 import { item } from '../support/records';
-import {
-  BINARY_GCODE,
-  pickFile,
-  PRUSA_GCODE,
-  SL1_FILE,
-  SLICED_3MF_ENTRIES,
-} from '../support/slicerFiles';
+import { BINARY_GCODE, PRUSA_GCODE, SL1_FILE, SLICED_3MF_ENTRIES } from '../support/slicerFiles';
 
 const importFile = (page, name, content) => pickFile(page, 'Import slicer file', name, content);
 

@@ -1,9 +1,9 @@
 import { blankCalculation } from '@/domain/pricing/calculation';
 import { create } from '@/domain/records/change';
-import { accessFaults, button, choose, expect, field, test } from '../support/app';
+import { accessFaults, button, choose, expect, field, openSeededPage, test } from '../support/app';
+import { fillSheet, submitSheet } from '../support/forms';
 import { entry } from '../support/records';
 import { buildPieceItem, PLA_SPOOL } from '../support/stock';
-import { fillSheet, openWithRecords, submitSheet } from '../support/stockApp';
 
 const VASE_MODEL = [
   buildPieceItem('vases', 'finished', { name: 'Vase' }),
@@ -31,7 +31,7 @@ async function moveOrderTo(page, status) {
 test('acceptance 10: a model goes to stock and is sold, and its components are deducted once', async ({
   page,
 }) => {
-  await openWithRecords(page, '/catalog', [
+  await openSeededPage(page, '/catalog', [
     ...PLA_SPOOL,
     buildPieceItem('ring', 'consumable'),
     entry('rings', 'ring', 'receipt', '100', { paid: '10' }),
@@ -74,7 +74,7 @@ test('a template fills in the name and components of a new model', async ({ page
     piecesPerPlate: 4,
     'material:main': { itemId: 'pla', qty: '50' },
   });
-  await openWithRecords(page, '/catalog', [...PLA_SPOOL, template]);
+  await openSeededPage(page, '/catalog', [...PLA_SPOOL, template]);
   await button(page, 'Add model').click();
   await choose(page, 'Template', 'Cable clip');
   await submitSheet(page);
@@ -82,7 +82,7 @@ test('a template fills in the name and components of a new model', async ({ page
 });
 
 test('a model that contains itself is refused with the reason', async ({ page }) => {
-  await openWithRecords(page, '/catalog', [...PLA_SPOOL, ...VASE_MODEL]);
+  await openSeededPage(page, '/catalog', [...PLA_SPOOL, ...VASE_MODEL]);
   await openVaseForm(page);
   await choose(page, 'Component 1', 'Vase');
   await button(page, 'Save').click();
@@ -90,7 +90,7 @@ test('a model that contains itself is refused with the reason', async ({ page })
 });
 
 test('the catalog and its form are accessible', async ({ page }) => {
-  await openWithRecords(page, '/catalog', [...PLA_SPOOL, ...VASE_MODEL]);
+  await openSeededPage(page, '/catalog', [...PLA_SPOOL, ...VASE_MODEL]);
   await page.getByTestId('catalog-model').waitFor();
   expect(await accessFaults(page)).toEqual([]);
   await openVaseForm(page);

@@ -1,4 +1,5 @@
 import { accessFaults, button, choose, expect, storedRecords, test } from '../support/app';
+import { pickFile } from '../support/forms';
 
 const SHEET = [
   'Spools, spring',
@@ -10,14 +11,7 @@ const SHEET = [
 
 async function openPreview(page, content) {
   await page.goto('/import-spools');
-  const chooserEvent = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  const chooser = await chooserEvent;
-  await chooser.setFiles({
-    name: 'spools.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
+  await pickFile(page, 'Choose a file', 'spools.csv', content);
 }
 
 test('the preview totals the readable rows and explains the unreadable one', async ({ page }) => {

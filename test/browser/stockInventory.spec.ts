@@ -1,7 +1,7 @@
-import { accessFaults, button, expect, field, test } from '../support/app';
+import { accessFaults, button, expect, field, openSeededPage, test } from '../support/app';
+import { submitSheet } from '../support/forms';
 import { entry, item } from '../support/records';
 import { buildPieceItem } from '../support/stock';
-import { openWithRecords, submitSheet } from '../support/stockApp';
 
 const INVENTORY = [
   item('pla', { name: 'Grün PLA', shelf: 'A1' }),
@@ -23,13 +23,13 @@ test('the empty state links to the import', async ({ page }) => {
 });
 
 test('the low-stock link opens the tab that has low items', async ({ page }) => {
-  await openWithRecords(page, '/', INVENTORY);
+  await openSeededPage(page, '/', INVENTORY);
   await page.goto('/stock?only=low');
   await expect(getRows(page)).toHaveText([/Mailer boxLow/]);
 });
 
 test.describe('the inventory', () => {
-  test.beforeEach(({ page }) => openWithRecords(page, '/stock', INVENTORY));
+  test.beforeEach(({ page }) => openSeededPage(page, '/stock', INVENTORY));
 
   test('shows quantity, shelf, days left and average cost', async ({ page }) => {
     await expect(getRows(page).filter({ hasText: 'PLA' })).toContainText(
@@ -89,7 +89,7 @@ test.describe('the inventory', () => {
 
 test.describe('the shopping list', () => {
   test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
-  test.beforeEach(({ page }) => openWithRecords(page, '/shopping-list', INVENTORY));
+  test.beforeEach(({ page }) => openSeededPage(page, '/shopping-list', INVENTORY));
 
   test('is shared as text', async ({ page }) => {
     await button(page, 'Share the list').click();

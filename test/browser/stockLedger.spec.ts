@@ -4,13 +4,14 @@ import {
   choose,
   expect,
   field,
+  openSeededPage,
   seed,
   storedRecords,
   test,
 } from '../support/app';
+import { fillSheet, getTopSheet, submitSheet } from '../support/forms';
 import { entry, item, T0 } from '../support/records';
 import { DAY_MS, PLA_SPOOL } from '../support/stock';
-import { fillSheet, getTopSheet, openWithRecords, submitSheet } from '../support/stockApp';
 
 const getQuantity = page => page.getByTestId('item-quantity');
 const openLogEntry = (page, text) =>
@@ -39,7 +40,7 @@ test('acceptance 3: 1.5 kg from batches at 20 and 30 costs 35 and leaves the bat
 });
 
 test('a receipt multiplies spools and adds shipping', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', [item('pla')]);
+  await openSeededPage(page, '/items/pla', [item('pla')]);
   await button(page, 'Receive').click();
   await submitSheet(page, {
     Spools: '4',
@@ -51,7 +52,7 @@ test('a receipt multiplies spools and adds shipping', async ({ page }) => {
 });
 
 test('a part-used spool keeps its cost per gram', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', [item('pla')]);
+  await openSeededPage(page, '/items/pla', [item('pla')]);
   await button(page, 'Receive').click();
   await submitSheet(page, { 'Total paid': '20', 'Already used': '400' });
   await expect(page.getByTestId('batch')).toContainText('600 g of 1,000 g left$12.00');
@@ -67,7 +68,7 @@ test('1 kg of resin at density 1.21 is received as 826 ml', async ({ page }) => 
 });
 
 test('a receipt beyond the size limit is refused at its field', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', [item('pla')]);
+  await openSeededPage(page, '/items/pla', [item('pla')]);
   await button(page, 'Receive').click();
   await fillSheet(page, { Spools: '20000' });
   await button(page, 'Save').click();
@@ -77,10 +78,7 @@ test('a receipt beyond the size limit is refused at its field', async ({ page })
 });
 
 test('an unpriced batch has no value until its price is added', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', [
-    item('pla'),
-    entry('spool', 'pla', 'receipt', '1000'),
-  ]);
+  await openSeededPage(page, '/items/pla', [item('pla'), entry('spool', 'pla', 'receipt', '1000')]);
   await expect(page.getByTestId('item-value')).toHaveText('—');
   await button(page, 'Add price').click();
   await submitSheet(page, { 'Total paid': '24' });
@@ -88,7 +86,7 @@ test('an unpriced batch has no value until its price is added', async ({ page })
 });
 
 test('a count by scale subtracts the empty spool', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', PLA_SPOOL);
+  await openSeededPage(page, '/items/pla', PLA_SPOOL);
   await button(page, 'Count').click();
   await page.getByRole('radio', { name: 'Use a scale' }).click();
   await submitSheet(page, { 'Weight on the scale': '812', 'Empty spool': '250' });
@@ -96,7 +94,7 @@ test('a count by scale subtracts the empty spool', async ({ page }) => {
 });
 
 test('a typed count saves after a look at the scale fields', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', PLA_SPOOL);
+  await openSeededPage(page, '/items/pla', PLA_SPOOL);
   await button(page, 'Count').click();
   await page.getByRole('radio', { name: 'Use a scale' }).click();
   await page.getByRole('radio', { name: 'Type the amount' }).click();
@@ -106,7 +104,7 @@ test('a typed count saves after a look at the scale fields', async ({ page }) =>
 
 test.describe('using 1,200 g of 1,000 g', () => {
   test.beforeEach(async ({ page }) => {
-    await openWithRecords(page, '/items/pla', PLA_SPOOL);
+    await openSeededPage(page, '/items/pla', PLA_SPOOL);
     await button(page, 'Log use').click();
     await fillSheet(page, { Amount: '1200' });
     await button(page, 'Save').click();
@@ -134,7 +132,7 @@ test.describe('using 1,200 g of 1,000 g', () => {
 });
 
 test('a voided entry stops counting until it is restored', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', [...PLA_SPOOL, entry('use', 'pla', 'use', '300')]);
+  await openSeededPage(page, '/items/pla', [...PLA_SPOOL, entry('use', 'pla', 'use', '300')]);
   await openLogEntry(page, 'Used');
   await button(page, 'Void').click();
   await submitSheet(page, {}, 'Void entry');
@@ -148,7 +146,7 @@ test('a voided entry stops counting until it is restored', async ({ page }) => {
 
 test('a back-dated receipt moves to the front of the queue', async ({ page }) => {
   const secondSpool = entry('second', 'pla', 'receipt', '750', { paid: '30', at: T0 + 5 * DAY_MS });
-  await openWithRecords(page, '/items/pla', [...PLA_SPOOL, secondSpool]);
+  await openSeededPage(page, '/items/pla', [...PLA_SPOOL, secondSpool]);
   await page.getByTestId('batch').filter({ hasText: '750 g' }).click();
   await button(page, 'Correct').click();
   await button(page, /^Date: /).click();
@@ -158,7 +156,7 @@ test('a back-dated receipt moves to the front of the queue', async ({ page }) =>
 });
 
 test('a log of thousands of entries renders only the visible ones', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', PLA_SPOOL);
+  await openSeededPage(page, '/items/pla', PLA_SPOOL);
   for (let chunk = 0; chunk < 8; chunk += 1) {
     await seed(
       page,
@@ -172,7 +170,7 @@ test('a log of thousands of entries renders only the visible ones', async ({ pag
 });
 
 test('the item page and its sheets are accessible', async ({ page }) => {
-  await openWithRecords(page, '/items/pla', [...PLA_SPOOL, entry('use', 'pla', 'use', '300')]);
+  await openSeededPage(page, '/items/pla', [...PLA_SPOOL, entry('use', 'pla', 'use', '300')]);
   await getQuantity(page).waitFor();
   expect(await accessFaults(page)).toEqual([]);
   for (const buttonName of ['Receive', 'Log use', 'Count', 'Failed print', 'Edit item', /^Used/]) {

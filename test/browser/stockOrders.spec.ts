@@ -1,19 +1,14 @@
-import { accessFaults, button, expect, test } from '../support/app';
+import { accessFaults, button, expect, openSeededPage, test } from '../support/app';
+import { fillSheet, getTopSheet, submitSheet } from '../support/forms';
 import { entry, item, orderLine } from '../support/records';
 import { buildPlaJob, PLA_SPOOL } from '../support/stock';
-import {
-  buildPlaOrder,
-  fillSheet,
-  getTopSheet,
-  openWithRecords,
-  submitSheet,
-} from '../support/stockApp';
+import { buildPlaOrder } from '../support/stockApp';
 
 const getStockCard = page => page.getByTestId('order-stock');
 
 test.describe('an order for 150 g', () => {
   test.beforeEach(({ page }) =>
-    openWithRecords(page, '/orders/order', [...PLA_SPOOL, ...buildPlaOrder('150', '3')]),
+    openSeededPage(page, '/orders/order', [...PLA_SPOOL, ...buildPlaOrder('150', '3')]),
   );
 
   test('uses its materials until that is undone', async ({ page }) => {
@@ -57,7 +52,7 @@ test.describe('an order for 150 g', () => {
 
 test.describe('an order that used 600 g of a receipt typed as 200', () => {
   test.beforeEach(({ page }) =>
-    openWithRecords(page, '/items/pla', [
+    openSeededPage(page, '/items/pla', [
       item('pla'),
       entry('spool', 'pla', 'receipt', '1000', { paid: '200' }),
       ...buildPlaOrder('600', '120'),
@@ -89,7 +84,7 @@ test.describe('an order that used 600 g of a receipt typed as 200', () => {
 
 test('a new back-dated receipt asks before it changes an order’s cost', async ({ page }) => {
   const at = Date.now();
-  await openWithRecords(page, '/items/pla', [
+  await openSeededPage(page, '/items/pla', [
     item('pla'),
     entry('spool', 'pla', 'receipt', '1000', { paid: '20', at }),
     ...buildPlaOrder('600', '12'),
@@ -113,7 +108,7 @@ test('a failed print on an order with two lines takes the selected line’s plat
   page,
 }) => {
   const secondLine = orderLine('second', 'order', { name: 'Lid', job: buildPlaJob('40') });
-  await openWithRecords(page, '/orders/order', [
+  await openSeededPage(page, '/orders/order', [
     ...PLA_SPOOL,
     ...buildPlaOrder('150', '3'),
     secondLine,

@@ -1,8 +1,9 @@
 import { createWorkshop } from '../../dev/server/fixtures';
 import { button, expect, openTab } from '../support/app';
 import { test } from '../support/cloudApp';
+import { getTopSheet, submitSheet } from '../support/forms';
 import { PLA_SPOOL } from '../support/stock';
-import { buildPlaOrder, getTopSheet, submitSheet } from '../support/stockApp';
+import { buildPlaOrder } from '../support/stockApp';
 
 const MONEY_TEXT = /\$|cost|price|paid|value/i;
 

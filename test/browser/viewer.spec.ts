@@ -3,7 +3,8 @@ import { encodeChunks } from '@/services/viewerProtocol';
 import { build3mf, buildBinaryStl, createBox } from '../../dev/slicerFiles/meshFiles';
 import { inlineViewerScript } from '../../scripts/viewerTransformer';
 import { accessFaults, button, expect, field, test } from '../support/app';
-import { pickFile, PRUSA_GCODE } from '../support/slicerFiles';
+import { pickFile } from '../support/forms';
+import { PRUSA_GCODE } from '../support/slicerFiles';
 
 const BOX = createBox(60, 10, 20);
 

@@ -2,19 +2,12 @@ import { readFileSync } from 'node:fs';
 import { createWorkshop } from '../../dev/server/fixtures';
 import { buildZip } from '../../dev/slicerFiles/meshFiles';
 import { button, choose, expect, field, openTab } from '../support/app';
-import {
-  fillFields,
-  getCostLine,
-  getPrice,
-  getProfit,
-  toggleFold,
-} from '../support/calculatorPage';
+import { getCostLine, getPrice, getProfit, toggleFold } from '../support/calculatorPage';
 import { test, waitUntilSynced } from '../support/cloudApp';
-import { capturePrintedHtml, getOrderCard, printPdf } from '../support/orderPages';
+import { fillFields, fillSheet, getTopSheet, pickFile, submitSheet } from '../support/forms';
+import { addPayment, capturePrintedHtml, getOrderCard, printPdf } from '../support/orderPages';
 import { CLIENT_BILLING, WORKSHOP_BILLING } from '../support/orders';
 import { client, printer, settings } from '../support/records';
-import { pickFile } from '../support/slicerFiles';
-import { fillSheet, getTopSheet, submitSheet } from '../support/stockApp';
 
 const WORKSHOP_CHANGES = [
   settings({
@@ -56,12 +49,6 @@ async function moveOrder(page, status) {
   await button(page, 'Move to').click();
   await selectRadio(page, status);
   await expect(page.getByTestId('order-summary')).toContainText(status);
-}
-
-async function addPayment(page, kind, amount) {
-  await button(page, 'Add payment').click();
-  await selectRadio(page, kind);
-  await submitSheet(page, { Amount: amount });
 }
 
 async function openItem(page, name) {

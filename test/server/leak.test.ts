@@ -22,7 +22,7 @@ import {
   buildSampleFields,
   buildSampleRow,
   isMoneyField,
-  TELLTALE_PATTERN,
+  SENTINEL_PATTERN,
 } from '../support/sampleRecords';
 import { pullAs, pushAs } from '../support/syncRequests';
 
@@ -69,17 +69,17 @@ async function openRecordingDevice(roleId) {
   };
 }
 
-test("a co-owner's device stores the telltale value, so the other tests can detect it", async () => {
+test("a co-owner's device stores the sentinel value, so the other tests can detect it", async () => {
   const device = await openRecordingDevice('coowner');
 
-  expect(device.getStoredText()).toMatch(TELLTALE_PATTERN);
+  expect(device.getStoredText()).toMatch(SENTINEL_PATTERN);
 });
 
 describe.each(['operator', 'storekeeper'])('%s', roleId => {
-  test('stores no telltale value after the first download', async () => {
+  test('stores no sentinel value after the first download', async () => {
     const device = await openRecordingDevice(roleId);
 
-    expect(device.getStoredText()).not.toMatch(TELLTALE_PATTERN);
+    expect(device.getStoredText()).not.toMatch(SENTINEL_PATTERN);
   });
 
   test('pulls no money field, whatever its type', async () => {
@@ -92,7 +92,7 @@ describe.each(['operator', 'storekeeper'])('%s', roleId => {
     expect(pulledFields.filter(isMoneyField)).toEqual([]);
   });
 
-  test('receives notifications with no telltale value', async () => {
+  test('receives notifications with no sentinel value', async () => {
     const user = fixture.users[roleId];
     await callFunction(user, REGISTER_PUSH_TOKEN, { pushToken: user.userId, mutedKinds: [] });
 
@@ -107,7 +107,7 @@ describe.each(['operator', 'storekeeper'])('%s', roleId => {
 
     const notifications = await readMailbox(user.userId);
     expect(notifications).not.toHaveLength(0);
-    expect(notifications.join('\n')).not.toMatch(TELLTALE_PATTERN);
+    expect(notifications.join('\n')).not.toMatch(SENTINEL_PATTERN);
   });
 });
 
@@ -121,20 +121,20 @@ test('money that the server fills in for an operator is not returned', async () 
 
   await device.sync();
 
-  expect(JSON.stringify(await workshop.readRow('draft', 'copy'))).toMatch(TELLTALE_PATTERN);
-  expect(device.getResponseText()).not.toMatch(TELLTALE_PATTERN);
+  expect(JSON.stringify(await workshop.readRow('draft', 'copy'))).toMatch(SENTINEL_PATTERN);
+  expect(device.getResponseText()).not.toMatch(SENTINEL_PATTERN);
 });
 
-test('a co-owner who becomes an operator keeps no telltale value in storage', async () => {
+test('a co-owner who becomes an operator keeps no sentinel value in storage', async () => {
   const device = await openRecordingDevice('coowner');
   await workshop.setMember(device.user, 'operator');
 
   await device.sync();
 
-  expect(device.getStoredText()).not.toMatch(TELLTALE_PATTERN);
+  expect(device.getStoredText()).not.toMatch(SENTINEL_PATTERN);
 });
 
-test.each(Object.keys(CALLABLES))('%s returns no telltale value to an operator', async name => {
+test.each(Object.keys(CALLABLES))('%s returns no sentinel value to an operator', async name => {
   const operator = await workshop.addMember('operator');
   const request = { ...(await buildCallableRequest(name, fixture)), orderId: 'main' };
 
@@ -143,7 +143,7 @@ test.each(Object.keys(CALLABLES))('%s returns no telltale value to an operator',
     message: error.message,
   }));
 
-  expect(JSON.stringify({ response })).not.toMatch(TELLTALE_PATTERN);
+  expect(JSON.stringify({ response })).not.toMatch(SENTINEL_PATTERN);
 });
 
 describe('an unexpected error that quotes an amount', () => {
@@ -161,6 +161,6 @@ describe('an unexpected error that quotes an amount', () => {
 
     const loggedText = JSON.stringify(logger.error.mock.lastCall);
     expect(loggedText).toContain('RangeError');
-    expect(loggedText).not.toMatch(TELLTALE_PATTERN);
+    expect(loggedText).not.toMatch(SENTINEL_PATTERN);
   });
 });

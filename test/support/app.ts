@@ -30,6 +30,11 @@ export { expect };
 export const seed = (page, changes) =>
   page.evaluate(async list => (await window.layerworth).seed(list), changes);
 
+export async function openSeededPage(page, path, changes) {
+  await page.goto(path);
+  await seed(page, changes);
+}
+
 export const loadWorkshop = (page, size = 'sample') =>
   page.evaluate(async name => (await window.layerworth).load(name), size);
 

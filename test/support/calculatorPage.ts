@@ -21,21 +21,6 @@ export function toggleFold(page, title) {
     .click();
 }
 
-/** Fills the text fields of `scope`; `textsByLabel` maps each label to its text. */
-export async function fillFields(scope, textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await field(scope, label).fill(text);
-  }
-}
-
-/** Fills the open sheet, saves it and waits until it closes. */
-export async function submitSheet(page, textsByLabel) {
-  const sheet = page.getByRole('dialog');
-  await fillFields(sheet, textsByLabel);
-  await button(sheet, 'Save').click();
-  await sheet.waitFor({ state: 'detached' });
-}
-
 export const getPrice = page => page.getByTestId('price-total');
 export const getProfit = page => page.getByTestId('price-profit');
 export const getCostLine = (page, line) => page.getByTestId(`cost-${line}`);

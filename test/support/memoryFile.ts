@@ -1,9 +1,16 @@
-/** Returns an `OpenedFile` over `content`, a string or bytes. */
+/** Returns an `OpenedFile` over `content`, a string or bytes, that counts the bytes read. */
 export function createMemoryFile(content, name = 'file') {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return {
+  const bytes =
+    typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content);
+  const file = {
     name,
     size: bytes.length,
-    read: async (offset, length) => bytes.slice(offset, offset + length),
+    bytesRead: 0,
+    async read(offset, length) {
+      const chunk = bytes.slice(offset, offset + length);
+      file.bytesRead += chunk.length;
+      return chunk;
+    },
   };
+  return file;
 }

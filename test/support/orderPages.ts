@@ -1,13 +1,15 @@
 import { extractText } from 'unpdf';
-import { expect, seed } from './app';
+import { button, expect } from './app';
+import { submitSheet } from './forms';
 
 export const getOrderCard = (scope, number) =>
   scope.getByTestId(`order-card-${number}`).filter({ visible: true });
 export const getColumn = (page, name) => page.getByRole('group', { name, exact: true });
 
-export async function openSeededPage(page, path, changes) {
-  await page.goto(path);
-  await seed(page, changes);
+export async function addPayment(page, kind, amount) {
+  await button(page, 'Add payment').click();
+  await page.getByRole('radio', { name: kind, exact: true }).click();
+  await submitSheet(page, { Amount: amount });
 }
 
 /** Waits until `locator` is visible and has stopped moving, then returns its center. */

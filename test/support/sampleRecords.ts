@@ -1,7 +1,7 @@
 import { KINDS } from '@/domain/records/kinds';
 
 /** Matches every value that `buildSampleFields` puts in a money field of type string or number. */
-export const TELLTALE_PATTERN = /73\.1937|73193719/;
+export const SENTINEL_PATTERN = /73\.1937|73193719/;
 
 const CANDIDATES = {
   plain: [

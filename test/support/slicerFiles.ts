@@ -13,22 +13,6 @@ export const PRUSA_GCODE = buildGcode(
   PRUSA_TAIL,
 );
 
-/** An `OpenedFile` over `content` that counts the bytes read. */
-export function createMemoryFile(content, name = 'file') {
-  const bytes = Buffer.from(content);
-  const file = {
-    name,
-    size: bytes.length,
-    bytesRead: 0,
-    async read(offset, length) {
-      const chunk = new Uint8Array(bytes.subarray(offset, offset + length));
-      file.bytesRead += chunk.length;
-      return chunk;
-    },
-  };
-  return file;
-}
-
 function buildBinaryBlock({ type, data, isDeflated = false }) {
   const content = Buffer.from(data);
   const payload = isDeflated ? zlibSync(content) : content;
@@ -86,11 +70,3 @@ export const SL1_FILE = buildZip({
   'prusaslicer.ini': 'material_density = 1\nmaterial_type = Tough\n',
   'thumbnail/thumbnail400x400.png': PNG_BYTES,
 });
-
-/** Presses the button `buttonName` of a Playwright `page`, and selects a file in the picker. */
-export async function pickFile(page, buttonName, name, content) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
-  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
-  await (await fileChooser).setFiles(file);
-}

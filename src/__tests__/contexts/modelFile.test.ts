@@ -5,7 +5,8 @@ import {
   useModelFileState,
 } from '@/contexts/modelFile';
 import { buildBinaryStl, createCylinder } from '../../../dev/slicerFiles/meshFiles';
-import { createMemoryFile, PRUSA_GCODE } from '../../../test/support/slicerFiles';
+import { createMemoryFile } from '../../../test/support/memoryFile';
+import { PRUSA_GCODE } from '../../../test/support/slicerFiles';
 
 const LARGE_STL = buildBinaryStl(createCylinder(10, 10, 12_000));
 

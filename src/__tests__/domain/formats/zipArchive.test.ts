@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { ZipArchive } from '@/domain/formats/zipArchive';
 import { buildZip } from '../../../../dev/slicerFiles/meshFiles';
-import { createMemoryFile } from '../../../../test/support/slicerFiles';
+import { createMemoryFile } from '../../../../test/support/memoryFile';
 
 const CONTENT = 'content '.repeat(100);
 const ZIP = Buffer.from(buildZip({ 'Dir/My File.txt': CONTENT }));

@@ -9,7 +9,7 @@ import {
   createBox,
   createCylinder,
 } from '../../../../dev/slicerFiles/meshFiles';
-import { createMemoryFile } from '../../../../test/support/slicerFiles';
+import { createMemoryFile } from '../../../../test/support/memoryFile';
 
 const ROOT_PATH = '3D/3dmodel.model';
 const CUBE = buildMeshObjectXml(1, createBox(10));

@@ -7,7 +7,7 @@ import {
   createBox,
   createCylinder,
 } from '../../../../dev/slicerFiles/meshFiles';
-import { createMemoryFile } from '../../../../test/support/slicerFiles';
+import { createMemoryFile } from '../../../../test/support/memoryFile';
 
 const BOX = createBox(10, 20, 30);
 const INVERTED_BOX = { ...BOX, triangles: BOX.triangles.map(([a, b, c]) => [a, c, b]) };

@@ -2,8 +2,8 @@ import { mergePlates } from '@/domain/slicer/plates';
 import { readSlicerFile } from '@/domain/slicer/readSlicerFile';
 import { buildGcode, PRUSA_TAIL } from '../../../../dev/slicerFiles/gcodeFiles';
 import { buildZip } from '../../../../dev/slicerFiles/meshFiles';
+import { createMemoryFile } from '../../../../test/support/memoryFile';
 import {
-  createMemoryFile,
   PNG_BYTES,
   PNG_URI,
   SL1_FILE,

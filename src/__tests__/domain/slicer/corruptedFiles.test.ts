@@ -17,9 +17,9 @@ import {
   buildZip,
   createBox,
 } from '../../../../dev/slicerFiles/meshFiles';
+import { createMemoryFile } from '../../../../test/support/memoryFile';
 import {
   BINARY_GCODE,
-  createMemoryFile,
   PRUSA_GCODE,
   SL1_FILE,
   SLICED_3MF_ENTRIES,

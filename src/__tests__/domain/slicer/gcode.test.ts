@@ -1,9 +1,9 @@
 import { Buffer } from 'node:buffer';
 import { readSlicerFile } from '@/domain/slicer/readSlicerFile';
 import { buildGcode, PRUSA_TAIL } from '../../../../dev/slicerFiles/gcodeFiles';
+import { createMemoryFile } from '../../../../test/support/memoryFile';
 import {
   BINARY_GCODE,
-  createMemoryFile,
   PNG_BASE64,
   PNG_URI,
   PRUSA_GCODE,
