@@ -10,17 +10,18 @@ interface Props {
   onPress(): unknown;
   variant?: 'plain' | 'raised' | 'primary';
   disabled?: boolean;
+  keepsKeyboard?: boolean;
 }
 
-export function IconButton({ icon: Glyph, label, onPress, variant = 'plain', disabled }: Props) {
+export function IconButton({ icon: Glyph, label, onPress, variant = 'plain', ...rest }: Props) {
   const { accent, onAccent, raised, text } = usePalette();
   const [, run] = useBusy(onPress);
   const backgroundColor = { plain: 'transparent', raised, primary: accent }[variant];
   return (
     <Touchable
+      {...rest}
       aria-label={label}
       onPress={run}
-      disabled={disabled}
       style={[styles.disc, { backgroundColor }]}
     >
       <Glyph size={size.icon} color={variant === 'primary' ? onAccent : text} />

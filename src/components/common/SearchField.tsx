@@ -39,7 +39,7 @@ export function SearchField({ label, value, onChange }: Props) {
         style={[styles.input, { color: text }]}
       />
       {value !== '' && (
-        <IconButton icon={X} label={t('clearSearch')} onPress={() => onChange('')} />
+        <IconButton keepsKeyboard icon={X} label={t('clearSearch')} onPress={() => onChange('')} />
       )}
     </Stack>
   );

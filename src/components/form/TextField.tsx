@@ -35,6 +35,8 @@ export function TextField({
           aria-label={label}
           maxLength={(input.multiline ? note : name).maxLength ?? undefined}
           placeholderTextColor={tones.quiet.ink}
+          // iOS number pads have no return key. This hint adds a Done button above them.
+          enterKeyHint={input.multiline ? undefined : 'done'}
           {...input}
           onChangeText={onChange}
           onFocus={event => {
