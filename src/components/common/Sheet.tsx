@@ -1,5 +1,5 @@
 import { X } from 'lucide-react-native';
-import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { KeyboardClearance } from './KeyboardClearance';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { ParentSheetContext, useCanPresentSheet } from './useCanPresentSheet';
 
 interface Props {
   title: string;
@@ -35,6 +36,8 @@ export function Sheet({
   const wide = useIsWide();
   const overlays = useContext(OverlayLayerContext);
   const isHidden = useOverlays(state => state.isHidden);
+  const sheetId = useId();
+  const canPresent = useCanPresentSheet(sheetId);
   const sheetStyle = {
     backgroundColor: card,
     borderColor: border,
@@ -42,49 +45,56 @@ export function Sheet({
   };
   return (
     <Modal
-      visible={!isHidden}
+      visible={canPresent && !isHidden}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardClearance>
-        <View
-          style={[
-            styles.stage,
-            wide && styles.wideStage,
-            { backgroundColor: scrim, paddingTop: insets.top + space.xl },
-          ]}
-        >
-          <View style={[styles.sheet, wide && styles.wideSheet, sheetStyle]}>
-            <Stack row style={styles.header}>
-              <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={2}>
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('close')} onPress={onClose} />
-            </Stack>
-            {toolbar ? (
-              <Stack row style={styles.toolbar}>
-                {toolbar}
+      <ParentSheetContext value={sheetId}>
+        <KeyboardClearance>
+          <View
+            style={[
+              styles.stage,
+              wide && styles.wideStage,
+              { backgroundColor: scrim, paddingTop: insets.top + space.xl },
+            ]}
+          >
+            <View style={[styles.sheet, wide && styles.wideSheet, sheetStyle]}>
+              <Stack row style={styles.header}>
+                <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={2}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t('close')} onPress={onClose} />
               </Stack>
-            ) : null}
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={flush ? styles.flush : styles.content}
-            >
-              {children}
-            </ScrollView>
-            {footer ? (
-              <Stack gap="sm" style={[styles.footer, { borderColor: border }]}>
-                {footer}
-              </Stack>
-            ) : null}
+              {toolbar ? (
+                <Stack row style={styles.toolbar}>
+                  {toolbar}
+                </Stack>
+              ) : null}
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={flush ? styles.flush : styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer ? (
+                <Stack gap="sm" style={[styles.footer, { borderColor: border }]}>
+                  {footer}
+                </Stack>
+              ) : null}
+            </View>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
           </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        </View>
-      </KeyboardClearance>
-      {overlays}
+        </KeyboardClearance>
+        {overlays}
+      </ParentSheetContext>
     </Modal>
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useOverlays } from '@/contexts/overlays';
 import { space, usePalette } from '@/theme';
 import { Button, Card, Stack, Text } from '../common';
+import { DialogContainer } from './DialogContainer';
 
 export function ConfirmDialog() {
   const { t } = useTranslation();
@@ -14,13 +15,7 @@ export function ConfirmDialog() {
   }
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <DialogContainer title={title} onRequestClose={() => answer(false)}>
       <View style={[styles.stage, { backgroundColor: scrim }]}>
         <Card style={styles.dialog}>
           <Text role="heading" aria-level={2} variant="heading">
@@ -42,7 +37,7 @@ export function ConfirmDialog() {
           </Stack>
         </Card>
       </View>
-    </Modal>
+    </DialogContainer>
   );
 }
 
