@@ -14,6 +14,7 @@ import type { Records } from '../records/records';
 import { settingsOf } from '../records/settings';
 import type { BillingDetails } from '../records/workshopFields';
 import { Refusal } from '../refusal';
+import { listSoldLines } from '../stock/productionRuns';
 import { buildOrderQuote } from './quote';
 
 export interface DocumentRequest {
@@ -113,7 +114,7 @@ export function findCurrentDocument(
 
 /** Throws a `Refusal` if the order cannot have a new document of the requested type. */
 export function assertCanIssue(records: Records, { orderId, type }: DocumentRequest): void {
-  const lines = records.where('orderLine', 'orderId', orderId);
+  const lines = listSoldLines(records, orderId);
   if (getOrder(records, orderId).status === 'cancelled') {
     throw new Refusal('documents:errors.cancelled');
   }

@@ -1,10 +1,11 @@
 import { exact, sum, type Decimal } from '../numbers/exact';
-import { listOrderLines } from '../orders/lines';
+import { compareByCreation } from '../orders/lines';
 import type { QuotedPrice } from '../records/calculationFields';
 import type { Quote, QuoteLine } from '../records/documentFields';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { settingsOf } from '../records/settings';
+import { listSoldLines } from '../stock/productionRuns';
 import type { QuoteTotals } from './totalRows';
 
 type QuoteTax = QuoteTotals['taxes'][number];
@@ -54,7 +55,7 @@ function buildQuoteTotals(lines: readonly Row<'orderLine'>[]): QuoteTotals | nul
 
 /** The allow-list of amounts for documents and the client page. */
 export function buildOrderQuote(records: Records, orderId: string): Quote {
-  const lines = listOrderLines(records, orderId);
+  const lines = listSoldLines(records, orderId).sort(compareByCreation);
   return {
     currency: settingsOf(records).currency,
     lines: lines.map(buildQuoteLine),

@@ -4,7 +4,7 @@ import type { QuotedPrice } from '../records/calculationFields';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { moneyPlaces } from '../records/settings';
-import { isLineInStock } from '../stock/productionRuns';
+import { listSoldLines } from '../stock/productionRuns';
 
 export interface Sale {
   /** The amount billed, including VAT. */
@@ -55,28 +55,17 @@ function calculateSale(
   return { total, refunds, vat, revenue: total.minus(refunds).minus(vat), fees, otherTax };
 }
 
-function clampToZero(amount: Exact): Exact {
-  return amount.isNegative() ? ZERO : amount;
-}
-
-/** Returns the refunds of `orderId` less the part that only returned an overpayment. */
+/** Skips `calculateOrderTotals` for the many orders without a refund. */
 function calculateCreditedRefunds(records: Records, orderId: string): Exact {
   const payments = records.where('payment', 'orderId', orderId);
-  if (!payments.some(payment => payment.kind === 'refund')) {
-    return ZERO;
-  }
-  const { total, received, refunded } = calculateOrderTotals(records, orderId);
-  const overpayment = total === null ? ZERO : clampToZero(received.minus(total));
-  return clampToZero(refunded.minus(overpayment));
+  const hasRefund = payments.some(payment => payment.kind === 'refund');
+  return hasRefund ? calculateOrderTotals(records, orderId).credited : ZERO;
 }
 
 export function calculateOrderSale(records: Records, order: Row<'order'>): OrderSale {
-  const lines = records
-    .where('orderLine', 'orderId', order.id)
-    .filter(line => !isLineInStock(records, line.id));
+  const lines = listSoldLines(records, order.id);
   const prices = lines.map(line => line.price).filter(price => price != null);
-  // Until delivery a refund is due again, so it does not lower the sale.
-  const refunds = order.status === 'delivered' ? calculateCreditedRefunds(records, order.id) : ZERO;
+  const refunds = calculateCreditedRefunds(records, order.id);
   const hasUnpricedLine = prices.length < lines.length;
   return { order, lines, hasUnpricedLine, ...calculateSale(prices, refunds, moneyPlaces(records)) };
 }

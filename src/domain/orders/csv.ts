@@ -93,8 +93,9 @@ function formatAmount(amount: Exact | null, decimalPlaces: number): string {
 
 function buildMoneyCells(records: Records, order: Row<'order'>, decimalMark: DecimalMark) {
   const decimalPlaces = moneyPlaces(records);
-  const { cost: actualCost, profit } = calculateOrderProfit(records, order);
-  const amounts = { ...calculateOrderTotals(records, order.id), actualCost, profit };
+  const { sale, cost: actualCost, profit } = calculateOrderProfit(records, order);
+  const tax = sale.hasUnpricedLine ? null : sale.vat.plus(sale.otherTax);
+  const amounts = { ...calculateOrderTotals(records, order.id), tax, actualCost, profit };
   const amountCells = AMOUNT_COLUMNS.map(column =>
     formatAmount(amounts[column], decimalPlaces).replace('.', decimalMark),
   );

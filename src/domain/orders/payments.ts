@@ -1,13 +1,13 @@
 import { endOfDay, parseISO } from 'date-fns';
 import { exact, type Decimal } from '../numbers/exact';
 import { create, remove, type Action } from '../records/change';
-import type { Row } from '../records/kinds';
+import type { Fields, Row } from '../records/kinds';
 import type { PaymentKind } from '../records/orderFields';
 import type { Records } from '../records/records';
 import { moneyPlaces } from '../records/settings';
 import { Refusal } from '../refusal';
 import { compareByCreation } from './lines';
-import { calculateOrderTotals } from './totals';
+import { calculateOrderTotals, isAfterDelivery } from './totals';
 
 export interface PaymentInput {
   kind: PaymentKind;
@@ -54,7 +54,11 @@ export function addPayment(orderId: string, input: PaymentInput): Action {
     }
     // The end of the day sorts a back-dated refund after a delivery on that same day.
     const at = Math.min(now, endOfDay(parseISO(input.day)).getTime());
-    return [create('payment', newId(), { orderId, kind: input.kind, amount: input.amount, at })];
+    const payment: Fields<'payment'> = { orderId, kind: input.kind, amount: input.amount, at };
+    if (input.kind === 'refund' && isAfterDelivery(records.get('order', orderId), at)) {
+      payment.afterDelivery = true;
+    }
+    return [create('payment', newId(), payment)];
   };
 }
 

@@ -2,13 +2,13 @@ import { sum, sumIfKnown, ZERO, type Exact } from '../numbers/exact';
 import type { Row } from '../records/kinds';
 import type { PaymentKind } from '../records/orderFields';
 import type { Records } from '../records/records';
+import { listSoldLines } from '../stock/productionRuns';
 
 type Payment = Row<'payment'>;
 
 interface OrderTotals {
   /** Null if any line has no price, or if prices are hidden from this member. */
   total: Exact | null;
-  tax: Exact | null;
   fees: Exact | null;
   /** Null if the quoted cost of any line is unknown. */
   quotedCost: Exact | null;
@@ -29,22 +29,29 @@ export function sumPayments(payments: readonly Payment[], ...kinds: PaymentKind[
   return sum(payments.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount));
 }
 
+export function isAfterDelivery(order: Row<'order'> | undefined, timestamp: number): boolean {
+  return order?.status === 'delivered' && timestamp >= order.statusAt;
+}
+
 function calculateCredit(
   order: Row<'order'> | undefined,
   payments: readonly Payment[],
   unpaid: Exact | null,
 ): Exact {
-  if (order?.status !== 'delivered' || !unpaid?.isPositive()) {
-    return ZERO;
-  }
-  const paymentsAfterDelivery = payments.filter(payment => payment.at >= order.statusAt);
+  const paymentsAfterDelivery = payments.filter(
+    payment => payment.afterDelivery === true || isAfterDelivery(order, payment.at),
+  );
   const refundedAfterDelivery = sumPayments(paymentsAfterDelivery, 'refund');
-  return refundedAfterDelivery.compare(unpaid) < 0 ? refundedAfterDelivery : unpaid;
+  if (unpaid === null || refundedAfterDelivery.compare(unpaid) < 0) {
+    return refundedAfterDelivery;
+  }
+  return unpaid.isPositive() ? unpaid : ZERO;
 }
 
+/** Lines that were moved to stock are not sold, so they count in no total. */
 export function calculateOrderTotals(records: Records, orderId: string): OrderTotals {
   const order = records.get('order', orderId);
-  const lines = records.where('orderLine', 'orderId', orderId);
+  const lines = listSoldLines(records, orderId);
   const payments = records.where('payment', 'orderId', orderId);
   const total = sumIfKnown(lines.map(line => line.price?.total));
   const received = sumPayments(payments, 'advance', 'payment');
@@ -54,7 +61,6 @@ export function calculateOrderTotals(records: Records, orderId: string): OrderTo
   const credited = calculateCredit(order, payments, unpaid);
   return {
     total,
-    tax: sumIfKnown(lines.map(line => line.price?.tax)),
     fees: sumIfKnown(lines.map(line => line.price?.fees)),
     quotedCost: sumIfKnown(lines.map(line => line.cost?.total)),
     received,

@@ -55,6 +55,8 @@ export const paymentFields = {
   kind: money(z.enum(PAYMENT_KINDS)),
   amount: money(decimal(RULES.money)),
   at: money(instant),
+  /** Set on a refund made after delivery, because a later move overwrites the order's `statusAt`. */
+  afterDelivery: money(z.boolean().optional()),
 };
 
 /** Every move is logged, also one that then lost to a teammate's. */

@@ -3,6 +3,7 @@ import { buildOrdersCsv } from '@/domain/orders/csv';
 import { getCsvLabels } from '@/i18n/orderText';
 import { buildCost, buildPrice, createTaxedLine } from '../../../../test/support/orders';
 import { client, order, orderLine, settings, T0 } from '../../../../test/support/records';
+import { buildPayment } from '../../../../test/support/sales';
 import { openReplica } from '../../../../test/support/store';
 
 const ORDER = order('order', 1, { clientId: 'client' });
@@ -56,6 +57,16 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1+1', '=1+1\n2'])(
     expect(row.Client).toBe(`'${name}`);
   },
 );
+
+test('the tax of a refunded order is what Finance counts', async () => {
+  const [row] = await exportRows([
+    order('order1', 1, { status: 'delivered' }),
+    createTaxedLine('line', 'order1'),
+    buildPayment(1, 'payment', '108'),
+    buildPayment(1, 'refund', '54'),
+  ]);
+  expect(row.Tax).toBe('9.00');
+});
 
 test('a loss stays a number', async () => {
   const line = orderLine('line', 'order', { price: buildPrice('5'), cost: buildCost('7.5') });

@@ -29,7 +29,7 @@ export function OrderLinesSection({ order }: { order: Row<'order'> }) {
     [lines],
   );
   const editedLine = lines.find(line => line.id === editedLineId);
-  const unpricedLine = lines.find(line => !line.price);
+  const unpricedLine = lines.find(line => !line.price && !stockedLines.includes(line));
 
   return (
     <Section title={t('lines.title')}>

@@ -65,7 +65,7 @@ export function LineRow({ line, isMovedToStock, action, onPress }: Props) {
       onPress={onPress}
       end={
         <>
-          {seeMoney && renderPrice(line.price)}
+          {seeMoney && !isMovedToStock && renderPrice(line.price)}
           {action}
         </>
       }
