@@ -1,5 +1,6 @@
 import type { Backup } from '@/domain/backup/backupFile';
 import { recreate } from '@/domain/records/copy';
+import { SOLE_ID } from '@/domain/records/kinds';
 import { settingsOf } from '@/domain/records/settings';
 import { Refusal } from '@/domain/refusal';
 import { commitInBulk } from './commitInBulk';
@@ -22,7 +23,10 @@ export async function restoreBackup(
   if (!replica.state.link) {
     return replaceRecords(workshops, backup.records);
   }
-  const workshopCurrency = settingsOf(replica.records).currency;
+  const workshopCurrency = replica.records.get('settings', SOLE_ID)?.currency;
+  if (workshopCurrency === undefined) {
+    throw new Refusal('account:errors.notDownloaded');
+  }
   if (workshopCurrency !== backup.currency) {
     throw new Refusal('backup:errors.currencyMismatch', {
       backupCurrency: backup.currency,

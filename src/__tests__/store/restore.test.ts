@@ -93,6 +93,12 @@ describe('a synced workshop', () => {
     expect(listClientNames(owner)).toEqual([]);
   });
 
+  test('refuses a backup until the first download has brought its currency', async () => {
+    const { workshops } = await memoryWorkshop().join('owner');
+    const backup = await createBackup([client('restored')]);
+    await expect(restoreBackup(workshops, backup)).rejects.toThrow('notDownloaded');
+  });
+
   test('refuses a backup in another currency', async () => {
     const owner = await joinSyncedOwner();
     const backup = await createBackup([settings({ currency: 'JPY' })]);
