@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card, Stack } from '@/components/common';
 import { KeyboardClearance } from '@/components/common/KeyboardClearance';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -20,7 +20,6 @@ export function CalculatorLayout() {
   const resultsHeight = useRef(0);
 
   function scrollToResults() {
-    Keyboard.dismiss();
     const resultsOffset = contentHeight.current - resultsHeight.current - paddingBottom;
     scrollView.current?.scrollTo({ y: resultsOffset });
   }

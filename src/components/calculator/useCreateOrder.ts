@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { confirm, showToast } from '@/contexts/overlays';
 import { createOrderFromCalculation } from '@/domain/orders/createOrder';
 import { useCommit } from '@/hooks/useCommit';
@@ -39,7 +38,6 @@ export function useCreateOrder(): () => Promise<void> {
       showToast({ tone: 'warning', message: t(`problems.${quote.problem}`) });
       return;
     }
-    Keyboard.dismiss();
     if (!(await confirmGaps())) {
       return;
     }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { SelectField } from '@/components/form';
 import { buildChannelPatch } from '@/domain/pricing/edits';
 import { byName } from '@/domain/search';
@@ -24,8 +23,6 @@ export function ChannelSelect() {
   }));
 
   function selectChannel(channelId: string | null) {
-    // A focused fee field would keep its typed text over the channel's fee.
-    Keyboard.dismiss();
     editor.applyPatch(buildChannelPatch(channelId));
   }
 

@@ -1,6 +1,5 @@
 import { User } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ClientField } from '@/components/clients/ClientField';
 import { buildClientPatch } from '@/domain/pricing/edits';
 import { useRecord } from '@/hooks/useRecords';
@@ -15,8 +14,6 @@ export function ClientFold() {
   const client = useRecord('client', calculation.clientId);
 
   function selectClient(clientId: string | null) {
-    // A focused discount field would keep its text over the client's discount.
-    Keyboard.dismiss();
     editor.applyPatch(buildClientPatch(editor.replica.records, clientId));
   }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Bookmark, FileUp } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button, Stack } from '@/components/common';
 import { useSlicerImport } from '@/hooks/useSlicerImport';
 import { useEditorState } from '../calculatorContext';
@@ -13,8 +12,6 @@ export function StartActions() {
   const importSlicerFile = useSlicerImport();
 
   function handleImport() {
-    // A focused field would keep its typed text over the imported value.
-    Keyboard.dismiss();
     return importSlicerFile(editor.isStored() ? editor.draftId : undefined);
   }
 

@@ -1,6 +1,5 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Chip, Segmented, Stack } from '@/components/common';
 import { DayField, FormNumber, FormSheet } from '@/components/form';
 import { dayOf } from '@/domain/days';
@@ -60,8 +59,6 @@ export function PaymentSheet({ order, balance, onClose }: Props) {
   }
 
   function fillAmount(amount: Exact) {
-    // A focused field keeps showing its typed text.
-    Keyboard.dismiss();
     form.setValue('amount', amount.toDecimal(), { shouldDirty: true, shouldValidate: true });
   }
 
