@@ -78,6 +78,7 @@ export function PasswordForm({ mode }: { mode: SignInMode }) {
         end={
           <IconButton
             icon={isPasswordVisible ? EyeOff : Eye}
+            keepsKeyboard
             label={t(isPasswordVisible ? 'signIn.hidePassword' : 'signIn.showPassword')}
             onPress={() => setPasswordVisible(!isPasswordVisible)}
           />
