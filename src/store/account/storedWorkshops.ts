@@ -7,7 +7,7 @@ import { listUserRecords } from './localRecords';
 import { eraseSlot, listUserSlots, loadReplica } from './slots';
 
 /** Counts the change sets in the outbox, plus the records that remain of the first upload. */
-export function countUnsentChanges(replica: Replica): number {
+function countUnsentChanges(replica: Replica): number {
   const uploadedCount = replica.state.link?.uploaded ?? null;
   const outboxCount = waitingEntries(replica).length;
   if (uploadedCount === null) {
