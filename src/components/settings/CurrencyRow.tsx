@@ -6,8 +6,7 @@ import { OptionSheet } from '@/components/form';
 import { useServices } from '@/contexts/appContext';
 import { confirm } from '@/contexts/overlays';
 import { currencyPlaces } from '@/domain/numbers/currency';
-import { update } from '@/domain/records/change';
-import { SOLE_ID } from '@/domain/records/kinds';
+import { updateSettings } from '@/domain/records/settings';
 import { useCommit } from '@/hooks/useCommit';
 import { useFormat } from '@/hooks/useFormat';
 import { formatFor } from '@/i18n/format';
@@ -42,7 +41,7 @@ export function CurrencyRow() {
       confirmLabel: t('currency.confirm'),
     });
     if (isConfirmed) {
-      await commit(() => [update('settings', SOLE_ID, { currency: code })]);
+      await commit(() => updateSettings({ currency: code }));
     }
   }
 

@@ -4,9 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common';
 import { FormSheet, FormText } from '@/components/form';
-import { update } from '@/domain/records/change';
-import { SOLE_ID } from '@/domain/records/kinds';
-import { settingsOf } from '@/domain/records/settings';
+import { settingsOf, updateSettings } from '@/domain/records/settings';
 import { useCommit } from '@/hooks/useCommit';
 import { useRecords } from '@/hooks/useRecords';
 
@@ -23,7 +21,7 @@ export function WorkshopNameRow() {
   }
 
   function saveName(values: { name: string }) {
-    return commit(() => [update('settings', SOLE_ID, { name: values.name.trim() })]);
+    return commit(() => updateSettings({ name: values.name.trim() }));
   }
 
   return (

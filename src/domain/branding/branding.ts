@@ -1,7 +1,7 @@
-import { update, upsert, type Action } from '../records/change';
+import { upsert, type Action } from '../records/change';
 import { SOLE_ID } from '../records/kinds';
 import type { Records } from '../records/records';
-import { settingsOf } from '../records/settings';
+import { settingsOf, updateSettings } from '../records/settings';
 import type { BillingDetails } from '../records/workshopFields';
 import { trimTexts } from '../trimTexts';
 
@@ -18,7 +18,7 @@ export function getBranding(records: Records): Branding {
 
 export function updateBranding({ logoDataUri, ...textFields }: Partial<Branding>): Action {
   return () => {
-    const changes = [update('settings', SOLE_ID, trimTexts(textFields))];
+    const changes = updateSettings(trimTexts(textFields));
     if (logoDataUri !== undefined) {
       changes.push(...upsert('logo', SOLE_ID, { dataUri: logoDataUri }));
     }

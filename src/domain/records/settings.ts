@@ -1,4 +1,5 @@
 import { currencyPlaces } from '../numbers/currency';
+import { create, update, type Change } from './change';
 import { SOLE_ID, type Fields } from './kinds';
 import type { Records } from './records';
 
@@ -7,6 +8,11 @@ const NOT_DOWNLOADED: Fields<'settings'> = { name: '', currency: 'USD' };
 
 export function settingsOf(records: Records): Fields<'settings'> {
   return records.get('settings', SOLE_ID) ?? NOT_DOWNLOADED;
+}
+
+/** Creates the record if no upload or download has delivered it yet; an update alone would be dropped. */
+export function updateSettings(fields: Partial<Fields<'settings'>>): Change[] {
+  return [create('settings', SOLE_ID, NOT_DOWNLOADED), update('settings', SOLE_ID, fields)];
 }
 
 /** Decimals of the workshop's currency. */

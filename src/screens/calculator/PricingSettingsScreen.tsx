@@ -10,9 +10,7 @@ import { Card, Section } from '@/components/common';
 import { FormNumber, FormScreen } from '@/components/form';
 import { RULES } from '@/domain/numbers/rules';
 import { LABOR_KINDS } from '@/domain/records/calculationFields';
-import { update } from '@/domain/records/change';
-import { SOLE_ID } from '@/domain/records/kinds';
-import { settingsOf } from '@/domain/records/settings';
+import { settingsOf, updateSettings } from '@/domain/records/settings';
 import { useCommit } from '@/hooks/useCommit';
 import { useRecords } from '@/hooks/useRecords';
 
@@ -26,7 +24,7 @@ export default function PricingSettingsScreen() {
   return (
     <FormScreen
       form={form}
-      onSave={(_, changedValues) => commit(() => [update('settings', SOLE_ID, changedValues)])}
+      onSave={(_, changedValues) => commit(() => updateSettings(changedValues))}
     >
       <Section title={t('settings.tariffTitle')}>
         <Card>

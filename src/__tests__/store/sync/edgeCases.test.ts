@@ -1,5 +1,6 @@
 import { blankCalculation } from '@/domain/pricing/calculation';
 import { create, update } from '@/domain/records/change';
+import { updateSettings } from '@/domain/records/settings';
 import { getStock } from '@/domain/stock/getStock';
 import { deductOrderStock } from '@/domain/stock/orderDeduction';
 import { pullChanges } from '@/store/sync/receive';
@@ -79,6 +80,25 @@ test('an interrupted first upload resumes at the failed request', async () => {
   await syncOnce(replica, { ...server, push });
   expect(push.mock.calls.map(([request]) => request.sets.length)).toEqual([200, 101, 101]);
   expect(workshop.database.rows('client')).toHaveLength(300);
+});
+
+describe('a setting saved before the first download', () => {
+  test("is merged into the workshop's settings", async () => {
+    const { workshop, owner } = await createTeam('operator');
+    await owner.save(...updateSettings({ currency: 'EUR' }));
+    const newDevice = await workshop.join('owner');
+    await newDevice.save(...updateSettings({ name: 'Renamed' }));
+    await syncInOrder(owner, newDevice);
+    expect(newDevice.records.all('settings')).toMatchObject([{ name: 'Renamed', currency: 'EUR' }]);
+  });
+
+  test('is kept if the uploading device never sent any settings', async () => {
+    const workshop = memoryWorkshop();
+    const newDevice = await workshop.join('owner');
+    await newDevice.save(...updateSettings({ name: 'Renamed' }));
+    await newDevice.sync();
+    expect(workshop.database.rows('settings')).toMatchObject([{ name: 'Renamed' }]);
+  });
 });
 
 describe('a member without "See money"', () => {

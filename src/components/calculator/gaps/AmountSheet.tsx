@@ -9,19 +9,19 @@ interface Props {
   title: string;
   label: string;
   hint: string;
-  buildChange(amount: Decimal | null): Change;
+  buildChanges(amount: Decimal | null): Change[];
   onClose(): void;
 }
 
-/** Asks for one money amount and saves it with `buildChange`. */
-export function AmountSheet({ title, label, hint, buildChange, onClose }: Props) {
+/** Asks for one money amount and saves it with `buildChanges`. */
+export function AmountSheet({ title, label, hint, buildChanges, onClose }: Props) {
   const commit = useCommit();
   const form = useForm<{ amount: Decimal | null }>({ defaultValues: { amount: null } });
   return (
     <FormSheet
       title={title}
       form={form}
-      onSave={({ amount }) => commit(() => [buildChange(amount)])}
+      onSave={({ amount }) => commit(() => buildChanges(amount))}
       onClose={onClose}
     >
       <FormNumber

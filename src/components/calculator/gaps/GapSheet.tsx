@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ReceiveSheet } from '@/components/stock/ReceiveSheet';
 import type { Gap } from '@/domain/pricing/gaps';
 import { update } from '@/domain/records/change';
-import { SOLE_ID } from '@/domain/records/kinds';
+import { updateSettings } from '@/domain/records/settings';
 import { useAccess } from '@/hooks/useReplica';
 import { AmountSheet } from './AmountSheet';
 import { BatchPriceSheet } from './BatchPriceSheet';
@@ -19,7 +19,7 @@ export function GapSheet({ gap, onClose }: { gap: Gap; onClose(): void }) {
         title={t('settings.tariffTitle')}
         label={t('settings.tariff')}
         hint={t('gaps.tariff.hint')}
-        buildChange={kwhPrice => update('settings', SOLE_ID, { kwhPrice })}
+        buildChanges={kwhPrice => updateSettings({ kwhPrice })}
         onClose={onClose}
       />
     );
@@ -30,7 +30,7 @@ export function GapSheet({ gap, onClose }: { gap: Gap; onClose(): void }) {
         title={t('labor.rate', { name: t(`labor.kinds.${gap.kind}`) })}
         label={t('gaps.laborRate.label')}
         hint={t('gaps.laborRate.hint')}
-        buildChange={rate => update('settings', SOLE_ID, { [`laborRate:${gap.kind}`]: rate })}
+        buildChanges={rate => updateSettings({ [`laborRate:${gap.kind}`]: rate })}
         onClose={onClose}
       />
     );
@@ -41,7 +41,7 @@ export function GapSheet({ gap, onClose }: { gap: Gap; onClose(): void }) {
         title={gap.name}
         label={t('equipment:form.purchaseCost')}
         hint={t('equipment:form.purchaseCostHint')}
-        buildChange={purchaseCost => update('machine', gap.machineId, { purchaseCost })}
+        buildChanges={purchaseCost => [update('machine', gap.machineId, { purchaseCost })]}
         onClose={onClose}
       />
     );
