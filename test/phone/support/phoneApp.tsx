@@ -21,16 +21,11 @@ function mockEventSource(module) {
 }
 
 const emitUrl = mockEventSource(Linking);
-const emitAppState = mockEventSource(AppState);
+mockEventSource(AppState);
 
 /** Delivers `url` as the system does to an app that is already running. */
 export function openUrl(url) {
   return emitUrl({ url });
-}
-
-export function setAppState(state) {
-  AppState.currentState = state;
-  return emitAppState(state);
 }
 
 /** Replaces the stored workshop with `rows` (empty by default), then commits `changes`. */
