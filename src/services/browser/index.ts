@@ -10,7 +10,6 @@ import { createBrowserDocumentServices } from './documents';
 import { createBrowserOfficeServices } from './office';
 import { createBrowserCloudServices } from './cloud';
 import { createBrowserTeamServices } from './team';
-import { createBrowserHardwareServices } from './hardware';
 
 export function browserServices(): Services {
   return {
@@ -24,6 +23,5 @@ export function browserServices(): Services {
     ...createBrowserOfficeServices(),
     ...createBrowserCloudServices(),
     ...createBrowserTeamServices(),
-    ...createBrowserHardwareServices(),
   };
 }

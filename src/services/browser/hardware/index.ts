@@ -1,5 +1,0 @@
-import type { HardwareServices } from '../../hardware';
-
-export function createBrowserHardwareServices(): HardwareServices {
-  return {};
-}
