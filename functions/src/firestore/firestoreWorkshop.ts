@@ -26,6 +26,8 @@ interface FirestoreDecision<Result> extends Decision<Result> {
 const WRITE_TIMEOUT_MS = 25_000;
 const MIN_BACKOFF_MS = 20;
 const MAX_BACKOFF_MS = 4000;
+// From this size, an extra pulse read costs less than sending a batch that will conflict.
+const LARGE_BATCH_ROW_COUNT = 20;
 const CONFLICT_CODES = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ABORTED,
@@ -92,19 +94,26 @@ export class FirestoreWorkshop implements WorkshopDatabase {
     throw new Error(`Write to ${this.ref.path} still conflicted after ${WRITE_TIMEOUT_MS} ms`);
   }
 
+  private async isPulseCurrent(pulseSnapshot: DocumentSnapshot): Promise<boolean> {
+    const latestSnapshot = await this.pulseRef.get();
+    return latestSnapshot.get('rev') === pulseSnapshot.get('rev');
+  }
+
   /** Resolves to false if the pulse has changed since `pulseSnapshot`. */
   private async tryApply(
     { commit, addWrites }: FirestoreDecision<unknown>,
     pulseSnapshot: DocumentSnapshot,
   ): Promise<boolean> {
     if (!commit && !addWrites) {
-      const latestSnapshot = await this.pulseRef.get();
-      return latestSnapshot.get('rev') === pulseSnapshot.get('rev');
+      return this.isPulseCurrent(pulseSnapshot);
     }
     if (!pulseSnapshot.exists) {
       throw new SyncStop('notMember');
     }
     const { pulse, rows, device, info } = commit ?? commitOf(pulseSnapshot.data() as Pulse, []);
+    if (rows.length >= LARGE_BATCH_ROW_COUNT && !(await this.isPulseCurrent(pulseSnapshot))) {
+      return false;
+    }
     const batch = this.firestore.batch();
     batch.update(this.pulseRef, { ...pulse }, { lastUpdateTime: pulseSnapshot.updateTime });
     for (const write of rows) {

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -11,6 +11,8 @@ import { StatusBadge } from '../StatusBadge';
 import { DraggableOrderCard } from './DraggableOrderCard';
 import { COLUMN_WIDTH } from './geometry';
 import type { BoardDrag } from './useBoardDrag';
+
+const DRAW_DISTANCE = 250;
 
 interface Props {
   status: OrderStatus;
@@ -29,6 +31,7 @@ export function BoardColumn(props: Props) {
   const { t } = useTranslation('orders');
   const { page, border, accent, tones } = usePalette();
   const columnOrders = useMemo(() => listColumnOrders(orders, status), [orders, status]);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const { targetColumnIndex } = drag;
   const targetColor = tones.accent.tint;
   const highlightStyle = useAnimatedStyle(() =>
@@ -59,6 +62,9 @@ export function BoardColumn(props: Props) {
           data={columnOrders}
           keyExtractor={order => order.id}
           showsVerticalScrollIndicator={false}
+          // Each card registers gestures, so off-screen cards mount only once the column scrolls.
+          drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
+          onScroll={() => setHasScrolled(true)}
           renderItem={({ item: order }) => (
             <DraggableOrderCard
               order={order}
