@@ -13,6 +13,8 @@ import { COLUMN_WIDTH } from './geometry';
 import type { BoardDrag } from './useBoardDrag';
 
 const DRAW_DISTANCE = 250;
+// A screenful of cards in one layout pass; the default batches of 2 take three.
+const LIST_OVERRIDES = { initialDrawBatchSize: 7 };
 
 interface Props {
   status: OrderStatus;
@@ -65,6 +67,7 @@ export function BoardColumn(props: Props) {
           // Each card registers gestures, so off-screen cards mount only once the column scrolls.
           drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
           onScroll={() => setHasScrolled(true)}
+          overrideProps={LIST_OVERRIDES}
           renderItem={({ item: order }) => (
             <DraggableOrderCard
               order={order}
