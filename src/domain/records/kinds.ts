@@ -22,6 +22,8 @@ export interface KindSpec {
 
 const QUOTING = ['calculator', 'orders'] as const;
 const COSTING = ['calculator', 'orders', 'stock', 'finance', 'printers'] as const;
+// Clients needs the ledger because a client's amount due excludes order lines moved to stock.
+const LEDGER_READERS = [...COSTING, 'clients'] as const;
 const SELLING = ['orders', 'clients', 'finance', 'printers'] as const;
 
 /**
@@ -53,9 +55,14 @@ export const KINDS = {
   },
   template: { fields: calculationFields, read: [...QUOTING, 'stock'], write: ['calculator'] },
   item: { fields: stock.itemFields, read: COSTING, write: ['stock'] },
-  entry: { fields: stock.entryFields, read: COSTING, write: ['stock'] },
+  entry: { fields: stock.entryFields, read: LEDGER_READERS, write: ['stock'] },
   model: { fields: stock.modelFields, read: [...QUOTING, 'stock'], write: ['stock'] },
-  production: { fields: stock.productionFields, read: COSTING, write: ['stock'], add: ['orders'] },
+  production: {
+    fields: stock.productionFields,
+    read: LEDGER_READERS,
+    write: ['stock'],
+    add: ['orders'],
+  },
   label: { fields: stock.labelFields, read: ['stock', 'orders'], write: ['stock'] },
   marking: { fields: stock.markingFields, read: ['stock', 'orders'], write: ['stock', 'orders'] },
   order: { fields: orders.orderFields, read: SELLING, write: ['orders'] },

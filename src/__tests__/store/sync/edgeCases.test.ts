@@ -3,6 +3,7 @@ import { create, update } from '@/domain/records/change';
 import { updateSettings } from '@/domain/records/settings';
 import { getStock } from '@/domain/stock/getStock';
 import { deductOrderStock } from '@/domain/stock/orderDeduction';
+import { listSoldLines } from '@/domain/stock/productionRuns';
 import { pullChanges } from '@/store/sync/receive';
 import { pushNext } from '@/store/sync/send';
 import { memoryDevice } from '../../../../dev/standIns/memoryDevice';
@@ -80,6 +81,19 @@ test('an interrupted first upload resumes at the failed request', async () => {
   await syncOnce(replica, { ...server, push });
   expect(push.mock.calls.map(([request]) => request.sets.length)).toEqual([200, 101, 101]);
   expect(workshop.database.rows('client')).toHaveLength(300);
+});
+
+test('a role with only Clients can tell that an order line went to stock', async () => {
+  const { workshop, member } = await createTeam('sales');
+  await workshop.serverWrites([
+    create('role', 'sales', { name: 'Sales', sections: ['clients'], seeMoney: true }),
+    ...ORDER_CHANGES,
+    orderLine('stocked', 'o'),
+    create('production', 'run', { itemId: 'vase', lineId: 'stocked', job: PLA_JOB, source: null }),
+    entry('run~receipt', 'vase', 'receipt', '1', { productionId: 'run' }),
+  ]);
+  await member.sync();
+  expect(listSoldLines(member.records, 'o').map(line => line.id)).toEqual(['l']);
 });
 
 describe('a setting saved before the first download', () => {
