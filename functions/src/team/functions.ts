@@ -29,7 +29,9 @@ export function createTeamFunctions(server: Server) {
     callable: Callable<Request, Response>,
     handleRequest: (request: Request, context: TeamContext, caller: Caller) => Promise<Response>,
   ) {
-    return createCallable(callable, (request, { caller, now }) => {
+    return createCallable(callable, async (request, { caller, now }) => {
+      // A token from before an account takeover must not be able to grant lasting access.
+      await readVerifiedUser(auth, caller);
       const database = new FirestoreWorkshop(firestore, request.workshopId);
       return handleRequest(request, { database, userId: caller.userId, now }, caller);
     });
