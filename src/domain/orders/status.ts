@@ -4,6 +4,7 @@ import type { OrderStatus } from '../records/orderFields';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { compareByCreation } from './lines';
+import { getMemberName } from '../team/members';
 
 export function getOrder(records: Records, orderId: string): Row<'order'> {
   const order = records.get('order', orderId);
@@ -27,12 +28,9 @@ export function setOrderStatus(orderId: string, status: OrderStatus, statusAt?: 
   };
 }
 
-function getMemberName(records: Records, userId: string | undefined): string | null {
+function findAuthorName(records: Records, userId: string | undefined): string | null {
   const member = records.get('member', userId);
-  if (!member) {
-    return null;
-  }
-  return member.name === '' ? member.email : member.name;
+  return member ? getMemberName(member) : null;
 }
 
 /** Returns the log newest first. `authorName` is null in a workshop that does not sync. */
@@ -40,5 +38,5 @@ export function listStatusChanges(records: Records, orderId: string) {
   return [...records.where('statusChange', 'orderId', orderId)]
     .sort(compareByCreation)
     .reverse()
-    .map(change => ({ ...change, authorName: getMemberName(records, change.by) }));
+    .map(change => ({ ...change, authorName: findAuthorName(records, change.by) }));
 }

@@ -1,4 +1,4 @@
-import { Bookmark, FilePen, Plus, SearchX } from 'lucide-react-native';
+import { Bookmark, FilePen, Plus } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalculationCard } from '@/components/calculator/list/CalculationCard';
@@ -10,6 +10,7 @@ import {
   EmptyState,
   IconButton,
   ListScreen,
+  NoMatches,
   SearchField,
   Stack,
 } from '@/components/common';
@@ -89,12 +90,7 @@ export default function CalculationsScreen({ route }: ScreenProps<'Calculations'
         action={{ label: t('list.openCalculator'), onPress: () => openTab('Calculator') }}
       />
     ) : (
-      <EmptyState
-        icon={SearchX}
-        title={t('list.noMatchTitle')}
-        message={t('list.noMatchMessage')}
-        action={{ label: t('list.showAll'), onPress: () => setQuery('') }}
-      />
+      <NoMatches hint={t('list.noMatchMessage')} onReset={() => setQuery('')} />
     );
 
   return (

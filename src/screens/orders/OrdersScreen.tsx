@@ -1,10 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { ClipboardList, Columns3, List, Plus, SearchX } from 'lucide-react-native';
+import { ClipboardList, Columns3, List, Plus } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { EmptyState, IconButton, ListScreen, SearchField, Stack, Text } from '@/components/common';
+import {
+  EmptyState,
+  IconButton,
+  ListScreen,
+  NoMatches,
+  SearchField,
+  Stack,
+  Text,
+} from '@/components/common';
 import { OrderBoard } from '@/components/orders/board/OrderBoard';
 import { ExportOrdersButton } from '@/components/orders/ExportOrdersButton';
 import { MoveOrderSheet } from '@/components/orders/MoveOrderSheet';
@@ -83,12 +91,7 @@ export default function OrdersScreen() {
         action={{ icon: Plus, label: t('new.title'), onPress: openNewOrder }}
       />
     ) : (
-      <EmptyState
-        icon={SearchX}
-        title={t('noMatch.title')}
-        message={t('noMatch.message')}
-        action={{ label: t('noMatch.clear'), onPress: clearFilters }}
-      />
+      <NoMatches hint={t('noMatch')} onReset={clearFilters} />
     );
 
   return (

@@ -1,11 +1,19 @@
-import { Archive, Plus, SearchX, Shapes } from 'lucide-react-native';
+import { Archive, Plus, Shapes } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ModelCard } from '@/components/catalog/ModelCard';
 import { ModelMenu } from '@/components/catalog/ModelMenu';
 import { ModelSheet } from '@/components/catalog/ModelSheet';
 import { ToStockSheet } from '@/components/catalog/ToStockSheet';
-import { Chip, EmptyState, IconButton, ListScreen, SearchField, Stack } from '@/components/common';
+import {
+  Chip,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  NoMatches,
+  SearchField,
+  Stack,
+} from '@/components/common';
 import type { Model } from '@/domain/catalog/jobs';
 import { byName, foldText, wordMatcher } from '@/domain/search';
 import { useRecords } from '@/hooks/useRecords';
@@ -65,12 +73,7 @@ export default function CatalogScreen() {
         )}
         empty={
           isFiltered ? (
-            <EmptyState
-              icon={SearchX}
-              title={t('stock:inventory.noMatch.title')}
-              message={t('noMatch')}
-              action={{ label: t('stock:inventory.noMatch.action'), onPress: clearFilters }}
-            />
+            <NoMatches hint={t('noMatch')} onReset={clearFilters} />
           ) : (
             <EmptyState
               icon={Shapes}

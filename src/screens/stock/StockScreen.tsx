@@ -1,14 +1,14 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { millisecondsInHour } from 'date-fns/constants';
-import { Plus, SearchX, ShoppingCart } from 'lucide-react-native';
+import { Plus, ShoppingCart } from 'lucide-react-native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Chip,
   ChipRow,
-  EmptyState,
   IconButton,
   ListScreen,
+  NoMatches,
   SearchField,
   Stack,
 } from '@/components/common';
@@ -136,15 +136,7 @@ export default function StockScreen({ route }: ScreenProps<'Stock'>) {
         )}
         empty={
           isFiltered ? (
-            <EmptyState
-              icon={SearchX}
-              title={t('inventory.noMatch.title')}
-              message={t('inventory.noMatch.message')}
-              action={{
-                label: t('inventory.noMatch.action'),
-                onPress: () => setFilter(EMPTY_FILTER),
-              }}
-            />
+            <NoMatches hint={t('inventory.noMatch')} onReset={() => setFilter(EMPTY_FILTER)} />
           ) : (
             <InventoryEmptyState tab={tab} onAdd={addItem} />
           )
