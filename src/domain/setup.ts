@@ -1,6 +1,7 @@
 import type { Records } from './records/records';
 import { settingsOf } from './records/settings';
 import { listLowStockItems } from './stock/lowStock';
+import { isMaterial } from './stock/items';
 
 export const SETUP_STEPS = ['printer', 'material', 'rates'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
@@ -9,9 +10,7 @@ export type SetupStep = (typeof SETUP_STEPS)[number];
 export function listCompletedSetupSteps(records: Records): SetupStep[] {
   const isCompleted: Record<SetupStep, boolean> = {
     printer: records.all('machine').some(machine => machine.type === 'printer'),
-    material: records
-      .all('item')
-      .some(({ category }) => category === 'filament' || category === 'resin'),
+    material: records.all('item').some(({ category }) => isMaterial(category)),
     rates: settingsOf(records).kwhPrice != null,
   };
   return SETUP_STEPS.filter(step => isCompleted[step]);

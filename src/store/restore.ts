@@ -5,11 +5,12 @@ import { settingsOf } from '@/domain/records/settings';
 import { Refusal } from '@/domain/refusal';
 import { commitInBulk } from './commitInBulk';
 import { emptyWorkshop, type NewWorkshop, type Workshops } from './workshops';
+import { getActiveSlot } from './account/slots';
 
 /** Atomically replaces the open workshop's records with `rows`, keeping its account and plan. */
 function replaceRecords(workshops: Workshops, rows: NewWorkshop['rows']): Promise<void> {
-  const { activeId, slots, replica } = workshops.current.getState();
-  const account = slots.find(slot => slot.id === activeId)?.account ?? null;
+  const { activeId, replica } = workshops.current.getState();
+  const account = getActiveSlot(workshops)?.account ?? null;
   return workshops.add({ account, rows, state: { plan: replica.state.plan } }, activeId);
 }
 

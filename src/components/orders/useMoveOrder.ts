@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/contexts/overlays';
-import { isDeductingStatus, moveOrder, undoOrderMove } from '@/domain/orders/moveOrder';
+import { moveOrder, undoOrderMove } from '@/domain/orders/moveOrder';
 import type { Change } from '@/domain/records/change';
-import type { OrderStatus } from '@/domain/records/orderFields';
+import { isDeductingStatus, type OrderStatus } from '@/domain/records/orderFields';
 import { findOrderShortages } from '@/domain/stock/orderDeduction';
 import { useCommit } from '@/hooks/useCommit';
 import { useReplica } from '@/hooks/useReplica';

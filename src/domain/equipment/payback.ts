@@ -1,5 +1,5 @@
 import { calculateLineSale, calculateOrderSale, calculateSaleProfit } from '../finance/sale';
-import { exact, ZERO, type Exact } from '../numbers/exact';
+import { calculatePercentage, exact, ZERO, type Exact } from '../numbers/exact';
 import { calculateElapsedSeconds } from '../orders/printJobs';
 import { runsOf } from '../pricing/jobSize';
 import type { Row } from '../records/kinds';
@@ -79,7 +79,7 @@ export function calculatePayback(records: Records, machine: Row<'machine'>): Pay
   }
   const earned = wear.plus(profit);
   const purchaseCost = exact(machine.purchaseCost ?? ZERO);
-  const paybackPct = purchaseCost.isPositive() ? earned.times(100).over(purchaseCost) : null;
+  const paybackPct = calculatePercentage(earned, purchaseCost);
   return { wear, profit, earned, paybackPct, unknownLineCount };
 }
 

@@ -1,4 +1,4 @@
-import { sumIfKnown, type Exact } from '../numbers/exact';
+import { calculatePercentage, sumIfKnown, type Exact } from '../numbers/exact';
 import type { Records } from '../records/records';
 import {
   calculateActualCost,
@@ -49,13 +49,6 @@ function calculateCancelledOrderCost(records: Records, period: Period): Exact | 
   return sumEntryCosts(records, entries);
 }
 
-function calculateMarginPct(profit: Exact | null, revenue: Exact): Exact | null {
-  if (profit === null || !revenue.isPositive()) {
-    return null;
-  }
-  return profit.times(100).over(revenue);
-}
-
 export function calculateFinanceSummary(records: Records, period: Period): FinanceSummary {
   const periodRevenue = calculateRevenue(records, period);
   const orderResults = periodRevenue.sales.map(sale => calculateOrderResult(records, sale));
@@ -72,7 +65,7 @@ export function calculateFinanceSummary(records: Records, period: Period): Finan
     wasteOutsideOrders,
     cancelledOrderCost,
     profit,
-    marginPct: calculateMarginPct(profit, periodRevenue.revenue),
+    marginPct: calculatePercentage(profit, periodRevenue.revenue),
   };
 }
 

@@ -1,5 +1,5 @@
 import { differenceInCalendarMonths } from 'date-fns';
-import type { Exact } from '../numbers/exact';
+import { calculatePercentage, type Exact } from '../numbers/exact';
 import type { Records } from '../records/records';
 import { getCalendarPeriod, getLatestTimestamp, type Period } from './period';
 import { calculateRevenue } from './revenue';
@@ -36,9 +36,7 @@ export function calculateMonthlyTrend(
   for (let offset = 1 - monthCount; offset <= 0; offset += 1) {
     const period = getCalendarPeriod('month', lastTimestamp, offset);
     const { revenue, profit } = calculateFinanceSummary(records, period);
-    const revenueChangePct = previousRevenue.isPositive()
-      ? revenue.minus(previousRevenue).times(100).over(previousRevenue)
-      : null;
+    const revenueChangePct = calculatePercentage(revenue.minus(previousRevenue), previousRevenue);
     months.push({ period, revenue, profit, revenueChangePct });
     previousRevenue = revenue;
   }

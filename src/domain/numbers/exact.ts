@@ -145,6 +145,14 @@ export function percent(value: Numeric): Exact {
   return exact(value).over(100);
 }
 
+/** Returns `part` as a percentage of `whole`, or null if `part` is unknown or `whole` ≤ 0. */
+export function calculatePercentage(part: Exact | null, whole: Exact): Exact | null {
+  if (part === null || !whole.isPositive()) {
+    return null;
+  }
+  return part.times(100).over(whole);
+}
+
 export function sum(values: readonly Numeric[]): Exact {
   return values.reduce<Exact>((total, value) => total.plus(value), ZERO);
 }

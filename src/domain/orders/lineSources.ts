@@ -1,10 +1,10 @@
 import { buildModelJob, buildStockSaleJob, getModelSource, requireModel } from '../catalog/jobs';
 import { jobOf } from '../pricing/calculation';
 import { isEmptyJob } from '../pricing/quote';
-import { latestStamp } from '../records/merge';
 import type { Records } from '../records/records';
 import { byName } from '../search';
 import { buildCalculationLine, type LineInput } from './lines';
+import { listCalculations } from '../pricing/defaults';
 
 export const LINE_ORIGINS = ['calculation', 'catalog', 'stock'] as const;
 export type LineOrigin = (typeof LINE_ORIGINS)[number];
@@ -27,10 +27,9 @@ function createSources(
 /** Returns templates by name, then non-empty drafts with the latest edit first. */
 function listCalculationSources(records: Records): LineSource[] {
   const templates = [...records.all('template')].sort(byName);
-  const drafts = records
-    .all('draft')
-    .filter(draft => draft.name !== '' || !isEmptyJob(jobOf(records, draft)))
-    .sort((first, second) => (latestStamp(first) > latestStamp(second) ? -1 : 1));
+  const drafts = listCalculations(records, 'draft').filter(
+    draft => draft.name !== '' || !isEmptyJob(jobOf(records, draft)),
+  );
   return [...createSources('template', templates), ...createSources('draft', drafts)];
 }
 

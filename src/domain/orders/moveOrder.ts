@@ -1,12 +1,13 @@
 import { update, type Action, type Change } from '../records/change';
 import type { Row } from '../records/kinds';
-import { isActiveStatus, ORDER_STATUSES, type OrderStatus } from '../records/orderFields';
+import {
+  isDeductingStatus,
+  isActiveStatus,
+  ORDER_STATUSES,
+  type OrderStatus,
+} from '../records/orderFields';
 import { deductOrderStock, listUndoableDeductions } from '../stock/orderDeduction';
 import { setOrderStatus } from './status';
-
-export function isDeductingStatus(status: OrderStatus): boolean {
-  return status === 'ready' || status === 'delivered';
-}
 
 /** Returns undefined for a delivered or cancelled order. */
 export function getNextStatus(status: OrderStatus): OrderStatus | undefined {

@@ -1,4 +1,4 @@
-import { exact, type Decimal, type Exact } from '../numbers/exact';
+import { calculatePercentage, exact, type Decimal, type Exact } from '../numbers/exact';
 import type { Tax } from '../records/calculationFields';
 import { runsOf, type JobSize } from './jobSize';
 import type { Price } from './price';
@@ -12,7 +12,7 @@ export function calculateMarginPct(
   taxKind: Tax['kind'],
 ): Exact | null {
   const revenue = taxKind === 'share' ? total : total.minus(tax);
-  return profit && revenue.isPositive() ? profit.times(100).over(revenue) : null;
+  return calculatePercentage(profit, revenue);
 }
 
 /** Returns the printer time of the whole job, given the `plateSeconds` of one plate. */

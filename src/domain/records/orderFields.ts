@@ -24,6 +24,10 @@ export function isActiveStatus(status: OrderStatus): boolean {
   return status !== 'delivered' && status !== 'cancelled';
 }
 
+export function isDeductingStatus(status: OrderStatus): boolean {
+  return status === 'ready' || status === 'delivered';
+}
+
 const status = z.enum(ORDER_STATUSES);
 
 export const orderFields = {

@@ -8,14 +8,15 @@ import {
 } from './pendingDeductions';
 import { isLineInStock } from './productionRuns';
 import { findShortages, type Shortage } from './shortages';
+import { isDeductingStatus } from '../records/orderFields';
 
 function listAutomaticDeductions(records: Records, orderId: string): PendingDeduction[] {
   return listPendingDeductions(records, orderId).filter(deduction => deduction.isAutomatic);
 }
 
 function isOrderReady(records: Records, orderId: string): boolean {
-  const status = records.get('order', orderId)?.status;
-  return status === 'ready' || status === 'delivered';
+  const order = records.get('order', orderId);
+  return order !== undefined && isDeductingStatus(order.status);
 }
 
 /** Whether the order is on its way to Ready, and will deduct something when it gets there. */
