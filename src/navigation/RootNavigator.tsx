@@ -16,11 +16,11 @@ import { TABS } from './destinations';
 import { Header } from './Header';
 import { linking } from './linking';
 import { OpenRoutesContext } from './openRoutes';
-import { isOpenTo, type Route } from './route';
-import { ROUTES, type PageParams } from './routes';
+import { canOpenRoute } from './routeRequirements';
+import { ROUTES } from './routes';
 import { SideRail } from './SideRail';
 import { TabNavigator } from './TabNavigator';
-import type { StackParams } from './types';
+import type { PageParams, Route, StackParams } from './types';
 
 const Root = createNativeStackNavigator<StackParams>();
 
@@ -29,25 +29,30 @@ const PAGES = Object.entries(ROUTES).map(
 );
 const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
 
-const header = ({ options, navigation }: NativeStackHeaderProps) => (
+const renderHeader = ({ options, navigation }: NativeStackHeaderProps) => (
   <Header title={options.title} onBack={navigation.goBack}>
     {options.headerRight?.({ canGoBack: true })}
   </Header>
 );
 
-const behindLock = ({ children }: PropsWithChildren) => <LockGate>{children}</LockGate>;
+const renderLockedLayout = ({ children }: PropsWithChildren) => <LockGate>{children}</LockGate>;
 
-const besideRail =
-  (wide: boolean) =>
-  ({ state, children }: PropsWithChildren<{ state: NavigationState }>) => (
+type LayoutProps = PropsWithChildren<{ state: NavigationState<StackParams> }>;
+
+function RootLayout({ state, children }: LayoutProps) {
+  const isWide = useIsWide();
+  return (
     <Stack row grow gap="none" align="stretch">
-      {wide && <SideRail state={state} />}
+      {isWide && <SideRail state={state} />}
       <Stack grow>{children}</Stack>
     </Stack>
   );
+}
+
+const renderRootLayout = (props: LayoutProps) => <RootLayout {...props} />;
 
 /**
- * Only the places a member may open are registered, so no link reaches another.
+ * Only the routes that a member may open are registered, so no link reaches another.
  * Children are mounted once navigation is ready for them to use.
  */
 export function RootNavigator({ children }: PropsWithChildren) {
@@ -56,36 +61,37 @@ export function RootNavigator({ children }: PropsWithChildren) {
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   const access = useAccess();
   const services = useServices();
-  const wide = useIsWide();
-  const [ready, setReady] = useState(false);
-  const open = useMemo(
+  const [isReady, setIsReady] = useState(false);
+  const openRoutes = useMemo(
     () =>
-      [...TABS, ...PAGES].filter(gate => isOpenTo(gate, access, services)).map(({ name }) => name),
+      [...TABS, ...PAGES]
+        .filter(route => canOpenRoute(route, access, services))
+        .map(({ name }) => name),
     [access, services],
   );
   return (
-    <OpenRoutesContext value={open}>
+    <OpenRoutesContext value={openRoutes}>
       <NavigationContainer
         theme={theme}
         linking={linking}
-        onReady={() => setReady(true)}
+        onReady={() => setIsReady(true)}
         documentTitle={{
           formatter: options => [options?.title, t('common:appName')].filter(Boolean).join(' · '),
         }}
       >
-        <Root.Navigator layout={besideRail(wide)} screenOptions={{ header }}>
+        <Root.Navigator layout={renderRootLayout} screenOptions={{ header: renderHeader }}>
           <Root.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-          {PAGES.filter(({ name }) => open.includes(name)).map(page => (
+          {PAGES.filter(({ name }) => openRoutes.includes(name)).map(page => (
             <Root.Screen
               key={page.name}
               name={page.name}
               component={page.screen}
-              layout={page.locked && behindLock}
+              layout={page.requiresUnlock && renderLockedLayout}
               options={{ title: t(page.title) }}
             />
           ))}
         </Root.Navigator>
-        {ready && children}
+        {isReady && children}
       </NavigationContainer>
     </OpenRoutesContext>
   );

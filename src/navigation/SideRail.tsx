@@ -12,43 +12,47 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Stack, Text, Touchable } from '@/components/common';
 import { Logo } from '@/components/shell/Logo';
 import { radius, size, space, usePalette } from '@/theme';
-import { pagesIn, TABS } from './destinations';
+import { listGroupPages, TABS } from './destinations';
 import { useOpenRoutes } from './openRoutes';
+import { ROUTES } from './routes';
+import type { StackParams } from './types';
 import { useOpenTab } from './useOpenTab';
 
+function getSelectedEntry(state: NavigationState<StackParams>, pageNames: string[]): string {
+  const route = state.routes[state.index];
+  if (!route || route.name === 'Tabs') {
+    return (route && getFocusedRouteNameFromRoute(route)) ?? 'Home';
+  }
+  return pageNames.includes(route.name) ? route.name : (ROUTES[route.name].parent ?? 'More');
+}
+
 /** The tabs of a wide window. It has room for the workshop's pages too. */
-export function SideRail({ state }: { state: NavigationState }) {
+export function SideRail({ state }: { state: NavigationState<StackParams> }) {
   const { t } = useTranslation(['navigation', 'common']);
   const { card, border, tones } = usePalette();
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const open = useOpenRoutes();
-  const pages = pagesIn('workshop', open);
-  const [tabs, ...above] = state.routes;
-  const current =
-    above.find(route => pages.some(page => page.name === route.name))?.name ??
-    (tabs && getFocusedRouteNameFromRoute(tabs)) ??
-    'Home';
+  const openRoutes = useOpenRoutes();
+  const pages = listGroupPages('workshop', openRoutes);
+  const pageNames = pages.map(page => page.name);
+  const selectedEntry = getSelectedEntry(state, pageNames);
 
-  const openPage = (name: string) =>
-    navigation.dispatch(
-      CommonActions.reset({
-        ...state,
-        index: 1,
-        routes: [...state.routes.slice(0, 1), { key: name, name }],
-      }),
-    );
+  function openPage(name: string) {
+    const routes = [...state.routes.slice(0, 1), { key: name, name }];
+    navigation.dispatch(CommonActions.reset({ ...state, index: 1, routes }));
+  }
 
-  const link = (name: string, title: string, icon: LucideIcon, onPress: () => void) => {
-    const tone = name === current ? 'accent' : 'quiet';
+  function renderEntry(name: string, title: string, icon: LucideIcon, onPress: () => void) {
+    const isSelected = name === selectedEntry;
+    const tone = isSelected ? 'accent' : 'quiet';
     return (
       <Touchable
         key={name}
         role="tab"
-        aria-selected={name === current}
+        aria-selected={isSelected}
         onPress={onPress}
-        style={[styles.link, name === current && { backgroundColor: tones.accent.tint }]}
+        style={[styles.entry, isSelected && { backgroundColor: tones.accent.tint }]}
       >
         <Icon icon={icon} tone={tone} />
         <Text variant="strong" tone={tone} grow>
@@ -56,7 +60,7 @@ export function SideRail({ state }: { state: NavigationState }) {
         </Text>
       </Touchable>
     );
-  };
+  }
 
   return (
     <View style={[styles.rail, { backgroundColor: card, borderColor: border, paddingTop: top }]}>
@@ -65,13 +69,13 @@ export function SideRail({ state }: { state: NavigationState }) {
         <Text variant="heading">{t('common:appName')}</Text>
       </Stack>
       <ScrollView>
-        <Stack role="tablist" aria-label={t('sections')} gap="xs" style={styles.links}>
-          {TABS.filter(({ name }) => open.includes(name)).map(({ name, icon }) =>
-            link(name, t(`${name}.title`), icon, () => openTab(name)),
+        <Stack role="tablist" aria-label={t('sections')} gap="xs" style={styles.entries}>
+          {TABS.filter(({ name }) => openRoutes.includes(name)).map(({ name, icon }) =>
+            renderEntry(name, t(`${name}.title`), icon, () => openTab(name)),
           )}
           {pages.length > 0 && <Divider style={styles.divider} />}
           {pages.map(({ name, icon }) =>
-            link(name, t(`${name}.title`), icon, () => openPage(name)),
+            renderEntry(name, t(`${name}.title`), icon, () => openPage(name)),
           )}
         </Stack>
       </ScrollView>
@@ -82,8 +86,8 @@ export function SideRail({ state }: { state: NavigationState }) {
 const styles = StyleSheet.create({
   rail: { width: 208, borderRightWidth: 1 },
   brand: { height: size.bar, paddingHorizontal: space.lg },
-  links: { padding: space.sm },
-  link: {
+  entries: { padding: space.sm },
+  entry: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

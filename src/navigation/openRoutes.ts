@@ -1,12 +1,9 @@
 import { createContext, useContext } from 'react';
-import type { PageParams } from './routes';
-import type { TabParams } from './types';
+import type { RouteName } from './types';
 
-export type PlaceName = keyof PageParams | keyof TabParams;
-
-export const OpenRoutesContext = createContext<readonly PlaceName[]>([]);
+export const OpenRoutesContext = createContext<readonly RouteName[]>([]);
 
 /** The tabs and pages that this member may open in this build. Link to no others. */
-export function useOpenRoutes(): readonly PlaceName[] {
+export function useOpenRoutes(): readonly RouteName[] {
   return useContext(OpenRoutesContext);
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Screen, Section, Text } from '@/components/common';
-import { MORE_GROUPS, pagesIn } from '@/navigation/destinations';
+import { MORE_GROUPS, listGroupPages } from '@/navigation/destinations';
 import { useOpenRoutes } from '@/navigation/openRoutes';
 import { version } from '../../package.json';
 
 export default function MoreScreen() {
   const { t } = useTranslation('navigation');
   const navigation = useNavigation();
-  const open = useOpenRoutes();
-  const groups = MORE_GROUPS.map(group => ({ group, pages: pagesIn(group, open) }));
+  const openRoutes = useOpenRoutes();
+  const groups = MORE_GROUPS.map(group => ({ group, pages: listGroupPages(group, openRoutes) }));
   return (
     <Screen>
       {groups

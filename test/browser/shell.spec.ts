@@ -15,6 +15,20 @@ test('the five tabs open, and become a side rail on a wide window', async ({ pag
   expect(await accessFaults(page)).toEqual([]);
 });
 
+for (const [path, expectedEntry] of [
+  ['/orders/new', 'Orders'],
+  ['/clients/missing', 'Clients'],
+  ['/finance', 'Finance'],
+  ['/settings', 'More'],
+]) {
+  test(`the side rail selects ${expectedEntry} after a link to ${path}`, async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await page.goto(path);
+
+    await expect(page.getByRole('tab', { selected: true })).toHaveText(expectedEntry);
+  });
+}
+
 test('two tabs that save at once both keep their work', async ({ page, context }) => {
   const other = await context.newPage();
   await Promise.all([page.goto('/'), other.goto('/')]);

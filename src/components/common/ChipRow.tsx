@@ -1,9 +1,23 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '@/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space, useIsWide } from '@/theme';
 
-/** Chips in one line that scrolls sideways, out to the edges of the page or card. */
-export function ChipRow({ label, children }: PropsWithChildren<{ label: string }>) {
+interface Props {
+  label: string;
+  /** Wraps on a phone too, for a short list whose every choice should be visible. */
+  wrap?: boolean;
+}
+
+/** Chips in one line that scrolls sideways. On a wide window they wrap, as a mouse cannot swipe. */
+export function ChipRow({ label, wrap, children }: PropsWithChildren<Props>) {
+  const isWide = useIsWide();
+  if (wrap || isWide) {
+    return (
+      <View role="group" aria-label={label} style={styles.wrapped}>
+        {children}
+      </View>
+    );
+  }
   return (
     <ScrollView
       horizontal
@@ -20,6 +34,7 @@ export function ChipRow({ label, children }: PropsWithChildren<{ label: string }
 }
 
 const styles = StyleSheet.create({
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -8,7 +8,7 @@ import { Stack } from './Stack';
 
 interface Props {
   title: string;
-  /** One line that says what is inside. */
+  /** Says what is inside, so that it can be read while closed. */
   summary: string;
   icon?: LucideIcon;
   /** Keeps it open, as while a field inside is wrong. */

@@ -17,7 +17,8 @@ function FoldHeaderRow({ title, summary, icon, isOpen, onOpenChange }: Props) {
       icon={icon}
       title={title}
       subtitle={summary}
-      maxSubtitleLines={1}
+      // While open, a summary that wrapped would move the field being edited.
+      maxSubtitleLines={isOpen ? 1 : undefined}
       aria-expanded={isOpen}
       onPress={() => onOpenChange(!isOpen)}
       end={<Icon icon={isOpen ? ChevronUp : ChevronDown} />}

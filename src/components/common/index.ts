@@ -7,6 +7,7 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { Columns } from './Columns';
 export { EmptyState } from './EmptyState';
+export { Figure } from './Figure';
 export { FigureRow } from './FigureRow';
 export { Fold } from './Fold';
 export { Icon } from './Icon';
