@@ -35,8 +35,11 @@ export function FieldFrame({ label, hint, error, grow, children }: PropsWithChil
 
 export function useFieldBox(error: string | undefined, focused: boolean) {
   const { raised, fieldBorder, tones } = usePalette();
-  const calm = focused ? tones.accent.ink : fieldBorder;
-  return [styles.box, { backgroundColor: raised, borderColor: error ? tones.danger.ink : calm }];
+  const validColor = focused ? tones.accent.ink : fieldBorder;
+  return [
+    styles.box,
+    { backgroundColor: raised, borderColor: error ? tones.danger.ink : validColor },
+  ];
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,7 @@ interface Props<Values extends FieldValues> extends Omit<ParsedProps, 'value' | 
   /** A duration is held in seconds. */
   rule: NumberRule | 'duration';
   required?: boolean;
-  /** Returns the message for a number that is wrong here. Not asked about a blank. */
+  /** Returns the error message for an invalid `value`. Not called for a blank field. */
   check?(value: Decimal, values: Values): string | undefined;
 }
 
@@ -32,10 +32,10 @@ export function FormNumber<Values extends FieldValues>({
   ...rest
 }: Props<Values>) {
   const { t } = useTranslation();
-  const faulty = useRef(false);
-  const whenBlank = required ? t('fields.required') : undefined;
+  const isTextInvalid = useRef(false);
+  const blankError = required ? t('fields.required') : undefined;
   const validate = (value: Decimal | null | undefined, values: Values) =>
-    !faulty.current && (value == null ? whenBlank : check?.(value, values));
+    !isTextInvalid.current && (value == null ? blankError : check?.(value, values));
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const props: ParsedProps = {
     ...rest,
@@ -44,11 +44,11 @@ export function FormNumber<Values extends FieldValues>({
     error: fieldState.error?.message || rest.error,
     onBlur: field.onBlur,
     onChange(value) {
-      faulty.current = false;
+      isTextInvalid.current = false;
       field.onChange(value);
     },
-    onFaulty(state) {
-      faulty.current = state;
+    onFaulty(isInvalid) {
+      isTextInvalid.current = isInvalid;
     },
   };
   return rule === 'duration' ? (

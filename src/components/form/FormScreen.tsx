@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../common';
-import { submitter, type SavingForm } from './formSaving';
+import { createSubmitHandler, type SavingForm } from './formSaving';
 import { useDiscardGuard } from './useDiscardGuard';
 
 interface Props<Values extends FieldValues> extends SavingForm<Values> {
@@ -21,7 +21,7 @@ export function FormScreen<Values extends FieldValues>({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: saving.form.control });
   const markSaved = useDiscardGuard(isDirty);
-  const submitForm = submitter(saving, () => {
+  const submitForm = createSubmitHandler(saving, () => {
     markSaved();
     if (onSaved) {
       onSaved();

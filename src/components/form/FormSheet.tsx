@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '../common';
-import { confirmDiscard, submitter, type SavingForm } from './formSaving';
+import { confirmDiscard, createSubmitHandler, type SavingForm } from './formSaving';
 
 interface Props<Values extends FieldValues> extends SavingForm<Values> {
   title: string;
@@ -26,7 +26,7 @@ export function FormSheet<Values extends FieldValues>({
         <Button
           variant="primary"
           label={saving.saveLabel ?? t('save')}
-          onPress={submitter(saving, onClose)}
+          onPress={createSubmitHandler(saving, onClose)}
         />
       }
     >

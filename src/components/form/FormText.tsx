@@ -11,7 +11,7 @@ interface Props<Values extends FieldValues> extends Omit<TextFieldProps, 'value'
   control: Control<Values>;
   name: FieldPathByValue<Values, string | undefined>;
   required?: boolean;
-  /** Returns the message for text that is wrong. Not asked about a blank. */
+  /** Returns the error message for an invalid `text`. Not called for a blank field. */
   check?(text: string): string | undefined;
 }
 
@@ -23,8 +23,8 @@ export function FormText<Values extends FieldValues>({
   ...rest
 }: Props<Values>) {
   const { t } = useTranslation();
-  const whenBlank = required ? t('fields.required') : undefined;
-  const validate = (text = '') => (text.trim() === '' ? whenBlank : check?.(text.trim()));
+  const blankError = required ? t('fields.required') : undefined;
+  const validate = (text = '') => (text.trim() === '' ? blankError : check?.(text.trim()));
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   return (
     <TextField

@@ -21,8 +21,8 @@ export interface Choice<Value> {
   add?: { label: string; onPress(): void };
 }
 
-const SEARCH_FROM = 8;
-const MOST_SHOWN = 50;
+const MIN_OPTIONS_FOR_SEARCH = 8;
+const MAX_VISIBLE_OPTIONS = 50;
 
 export function OptionSheet<Value>({
   title,
@@ -35,7 +35,7 @@ export function OptionSheet<Value>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = wordMatcher(query);
-  const found = query
+  const matchingOptions = query
     ? options.filter(({ label, hint = '' }) => matches(foldText(`${label} ${hint}`)))
     : options;
   const closeThen = (next: () => void) => () => {
@@ -48,13 +48,13 @@ export function OptionSheet<Value>({
       title={title}
       onClose={onClose}
       toolbar={
-        options.length >= SEARCH_FROM && (
+        options.length >= MIN_OPTIONS_FOR_SEARCH && (
           <SearchField label={t('search')} value={query} onChange={setQuery} />
         )
       }
       footer={add && <Button icon={Plus} label={add.label} onPress={closeThen(add.onPress)} />}
     >
-      {found.slice(0, MOST_SHOWN).map(option => (
+      {matchingOptions.slice(0, MAX_VISIBLE_OPTIONS).map(option => (
         <ListRow
           key={String(option.value)}
           role="radio"
@@ -66,18 +66,18 @@ export function OptionSheet<Value>({
           onPress={closeThen(() => onChange(option.value))}
         />
       ))}
-      {found.length === 0 && (
-        <Text tone="quiet" style={styles.remark}>
+      {matchingOptions.length === 0 && (
+        <Text tone="quiet" style={styles.message}>
           {t(query ? 'select.noMatch' : 'select.nothing')}
         </Text>
       )}
-      {found.length > MOST_SHOWN && (
-        <Text tone="quiet" style={styles.remark}>
-          {t('select.more', { count: found.length - MOST_SHOWN })}
+      {matchingOptions.length > MAX_VISIBLE_OPTIONS && (
+        <Text tone="quiet" style={styles.message}>
+          {t('select.more', { count: matchingOptions.length - MAX_VISIBLE_OPTIONS })}
         </Text>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ remark: { padding: space.lg } });
+const styles = StyleSheet.create({ message: { padding: space.lg } });

@@ -12,14 +12,14 @@ export interface SavingForm<Values extends FieldValues> {
   saveLabel?: string;
 }
 
-export function submitter<Values extends FieldValues>(
+export function createSubmitHandler<Values extends FieldValues>(
   { form, onSave }: SavingForm<Values>,
   onSaved: () => void,
 ): () => Promise<void> {
   return form.handleSubmit(async values => {
-    const opening: FieldValues = form.formState.defaultValues ?? {};
+    const initialValues: FieldValues = form.formState.defaultValues ?? {};
     const changed = Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(opening[name]),
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
     );
     if (await onSave(values, Object.fromEntries(changed) as Partial<Values>)) {
       onSaved();
