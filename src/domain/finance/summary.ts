@@ -6,7 +6,7 @@ import {
   sumEntryCosts,
 } from '../stock/actualCost';
 import { filterConsumption } from '../stock/entry';
-import { isLineInStock, listSoldLines } from '../stock/productionRuns';
+import { isInFinishedGoods, listSoldLines } from '../stock/productionRuns';
 import { isInPeriod, type Period } from './period';
 import { calculateRevenue, type PeriodRevenue } from './revenue';
 import { calculateSaleProfit, type OrderSale } from './sale';
@@ -45,7 +45,7 @@ function calculateCancelledOrderCost(records: Records, period: Period): Exact | 
     // `calculateWasteOutsideOrders` covers the entries of an order without sold lines.
     .filter(order => listSoldLines(records, order.id).length > 0)
     .flatMap(order => filterConsumption(records.where('entry', 'orderId', order.id)))
-    .filter(entry => entry.lineId === undefined || !isLineInStock(records, entry.lineId));
+    .filter(entry => !isInFinishedGoods(records, entry));
   return sumEntryCosts(records, entries);
 }
 

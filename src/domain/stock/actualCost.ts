@@ -10,7 +10,7 @@ import {
   listPendingDeductions,
   type PendingDeduction,
 } from './pendingDeductions';
-import { listSoldLines } from './productionRuns';
+import { isInFinishedGoods, listSoldLines } from './productionRuns';
 import { FifoQueue } from './queue';
 
 type OrderLine = Row<'orderLine'>;
@@ -91,7 +91,11 @@ function isWasteOutsideOrders(records: Records, entry: Entry): boolean {
   if (entry.orderId === undefined) {
     return entry.type !== 'use';
   }
-  // No line carries the cost if the order was deleted, emptied or wholly moved to stock.
+  // A line that an offline device added outlives the deletion of its order.
+  if (!records.get('order', entry.orderId)) {
+    return !isInFinishedGoods(records, entry);
+  }
+  // No line carries the cost if the order was emptied or wholly moved to stock.
   return isUnassigned(records, entry) && listSoldLines(records, entry.orderId).length === 0;
 }
 

@@ -1,4 +1,5 @@
 import { create, update, type Action, type Change } from '../records/change';
+import { isDeductingStatus } from '../records/orderFields';
 import type { Records } from '../records/records';
 import type { Entry } from './entry';
 import {
@@ -6,9 +7,8 @@ import {
   listPendingDeductions,
   type PendingDeduction,
 } from './pendingDeductions';
-import { isLineInStock } from './productionRuns';
+import { isInFinishedGoods } from './productionRuns';
 import { findShortages, type Shortage } from './shortages';
-import { isDeductingStatus } from '../records/orderFields';
 
 function listAutomaticDeductions(records: Records, orderId: string): PendingDeduction[] {
   return listPendingDeductions(records, orderId).filter(deduction => deduction.isAutomatic);
@@ -70,9 +70,7 @@ export function findOrderShortages(records: Records, orderId: string): Shortage[
 
 /** Excludes lines that went to stock, because their finished goods share these uses. */
 export function listUndoableDeductions(records: Records, orderId: string): Entry[] {
-  return listLiveDeductions(records, orderId).filter(
-    entry => entry.lineId === undefined || !isLineInStock(records, entry.lineId),
-  );
+  return listLiveDeductions(records, orderId).filter(entry => !isInFinishedGoods(records, entry));
 }
 
 /** Voids the order's deductions. Waste and uses logged by hand stay. */

@@ -3,7 +3,7 @@ import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { isDeduction, type Entry } from './entry';
 import { calculateJobDemand, type Demand } from './jobDemand';
-import { isLineInStock } from './productionRuns';
+import { isInFinishedGoods } from './productionRuns';
 import { compareEntries } from './replay';
 
 type OrderLine = Row<'orderLine'>;
@@ -65,10 +65,7 @@ function listPendingLineDeductions(records: Records, line: OrderLine): PendingDe
 
 /** Whether an order's `entry` belongs to no line, nor to finished goods made from a removed one. */
 export function isUnassigned(records: Records, entry: Entry): boolean {
-  if (entry.lineId === undefined) {
-    return true;
-  }
-  return !records.get('orderLine', entry.lineId) && !isLineInStock(records, entry.lineId);
+  return !records.get('orderLine', entry.lineId) && !isInFinishedGoods(records, entry);
 }
 
 /** A removed line keeps no job, so its part is recognized by the amount per piece or in total. */

@@ -81,6 +81,11 @@ export function isLineInStock(records: Records, lineId: string): boolean {
   return findLineReceipt(records, lineId) !== undefined;
 }
 
+/** Whether the cost of an order's `entry` went to stock with its line. */
+export function isInFinishedGoods(records: Records, entry: Entry): boolean {
+  return entry.lineId !== undefined && isLineInStock(records, entry.lineId);
+}
+
 /** Returns the lines of `orderId` that go to its client: all but those moved to stock. */
 export function listSoldLines(records: Records, orderId: string): Row<'orderLine'>[] {
   return records

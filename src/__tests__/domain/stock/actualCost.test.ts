@@ -1,3 +1,5 @@
+import { moveLineToStock } from '@/domain/catalog/production';
+import { deleteOrder } from '@/domain/orders/editOrder';
 import { remove } from '@/domain/records/change';
 import { calculateWasteOutsideOrders } from '@/domain/stock/actualCost';
 import { deductOrderStock, undoOrderDeduction } from '@/domain/stock/orderDeduction';
@@ -8,6 +10,7 @@ import {
   getActualCost,
   NOW,
   openStockReplica,
+  openSyncedPair,
   PLA_SPOOL,
 } from '../../../../test/support/stock';
 
@@ -78,5 +81,29 @@ describe('waste outside orders', () => {
   ])('%s', async (_, actions, expectedCost) => {
     const { records } = await runActions(actions);
     expect(calculateWasteOutsideOrders(records, T0, NOW).toDecimal()).toBe(expectedCost);
+  });
+});
+
+describe('stock that a teammate deducts offline for an order that the owner deletes', () => {
+  const addSecondLine = addOrderLine('second', buildPlaJob('250'));
+
+  test.each([
+    ['is waste', [deductStock], '3'],
+    ['is waste also on a line that the teammate added', [addSecondLine, deductStock], '8'],
+    ['is not waste if it went to stock', [addSecondLine, moveLineToStock('second', null)], '0'],
+  ])('%s', async (_, teammateActions, expectedCost) => {
+    const { owner, teammate, syncBoth } = await openSyncedPair(
+      'operator',
+      () => PLA_SPOOL,
+      addOrderLine('line', buildPlaJob('150')),
+    );
+    await owner.replica.commit(deleteOrder('order'));
+    for (const action of teammateActions) {
+      await teammate.replica.commit(action);
+    }
+
+    await syncBoth();
+
+    expect(calculateWasteOutsideOrders(owner.records, T0, Infinity).toDecimal()).toBe(expectedCost);
   });
 });
