@@ -203,3 +203,17 @@ test('two offline devices that each undo and deduct again deduct once', async ()
   await syncBoth();
   expect([getQtyLeft(owner), getQtyLeft(teammate)]).toEqual(['850', '850']);
 });
+
+test('undo and "Use materials" repair a line that was replaced and deducted concurrently', async () => {
+  const { owner, teammate, syncBoth } = await openSyncedPair('operator', () => PLA_SPOOL, addLine);
+  await teammate.replica.commit(deductManually);
+  for (const action of [removeLine, addPieces('second', 1), deductManually]) {
+    await owner.replica.commit(action);
+  }
+  await syncBoth();
+
+  await owner.replica.commit(undoDeduction);
+  await owner.replica.commit(deductManually);
+
+  expect(getQtyLeft(owner)).toBe('850');
+});
