@@ -6,6 +6,7 @@ import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
 import { isMaterial, type Item } from '../stock/items';
+import { isSaleExtra } from '../stock/jobDemand';
 
 export type Model = Row<'model'>;
 
@@ -15,6 +16,12 @@ export function requireModel(records: Records, modelId: string): Model {
     throw new Refusal('catalog:errors.modelMissing');
   }
   return model;
+}
+
+/** Returns the model of finished good `itemId`; an archived one only if it has no other. */
+export function findSaleModel(records: Records, itemId: string): Model | undefined {
+  const models = records.where('model', 'itemId', itemId);
+  return models.find(model => !model.archived) ?? models[0];
 }
 
 /** Returns each component of `model` with the quantity that one piece takes. */
@@ -68,11 +75,21 @@ export function buildModelJob(records: Records, modelId: string, quantity: numbe
   };
 }
 
-/** Returns the job of an order line that sells `quantity` pieces of finished good `itemId`. */
+/**
+ * Returns the job of an order line that sells `quantity` pieces of finished good `itemId`. It takes
+ * no other stock, but bears the typed sale extras that the cost of the goods excludes.
+ */
 export function buildStockSaleJob(records: Records, itemId: string, quantity: number): Job {
   const item = records.get('item', itemId);
   if (item?.category !== 'finished') {
     throw new Refusal('catalog:errors.notFinishedGood');
   }
-  return { ...jobOf(records, blankCalculation()), quantity, materials: [buildStockLine(item, 1)] };
+  const template = records.get('template', findSaleModel(records, itemId)?.templateId);
+  const templateExtras = template ? jobOf(records, template).extras : [];
+  return {
+    ...jobOf(records, blankCalculation()),
+    quantity,
+    materials: [buildStockLine(item, 1)],
+    extras: templateExtras.filter(extra => isSaleExtra(extra) && !extra.stock),
+  };
 }

@@ -1,19 +1,12 @@
 import { calculateLineSale, calculateOrderSale, calculateSaleProfit } from '../finance/sale';
-import { calculatePercentage, exact, ZERO, type Exact } from '../numbers/exact';
+import { calculatePercentage, exact, ONE, ZERO, type Exact, type Numeric } from '../numbers/exact';
 import { calculateElapsedSeconds } from '../orders/printJobs';
 import { runsOf } from '../pricing/jobSize';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
+import { moneyPlaces } from '../records/settings';
 import { calculateActualCost } from '../stock/actualCost';
-import { isLineInStock } from '../stock/productionRuns';
-
-type OrderLine = Row<'orderLine'>;
-
-/** `machineIndex` is the machine's position in `line.job.machines`. */
-interface MachineUse {
-  line: OrderLine;
-  machineIndex: number;
-}
+import { listSoldWork } from './soldWork';
 
 interface Payback {
   wear: Exact;
@@ -29,31 +22,8 @@ interface Payback {
 const SECONDS_PER_HOUR = 3600;
 const PRINTER_INDEX = 0;
 
-const usesCache = new WeakMap<readonly OrderLine[], Map<string, MachineUse[]>>();
-
-function indexUsesByMachineId(lines: readonly OrderLine[]): Map<string, MachineUse[]> {
-  const usesByMachineId = new Map<string, MachineUse[]>();
-  for (const line of lines) {
-    line.job.machines.forEach(({ machineId }, machineIndex) => {
-      const uses = usesByMachineId.get(machineId) ?? [];
-      uses.push({ line, machineIndex });
-      usesByMachineId.set(machineId, uses);
-    });
-  }
-  return usesByMachineId;
-}
-
-function listDeliveredUses(records: Records, machineId: string): MachineUse[] {
-  const lines = records.all('orderLine');
-  const usesByMachineId = usesCache.get(lines) ?? indexUsesByMachineId(lines);
-  usesCache.set(lines, usesByMachineId);
-  return (usesByMachineId.get(machineId) ?? [])
-    .filter(({ line }) => records.get('order', line.orderId)?.status === 'delivered')
-    .filter(({ line }) => !isLineInStock(records, line.id));
-}
-
 /** Returns null if the price or the actual cost of `line` is unknown. */
-function calculateLineProfit(records: Records, line: OrderLine): Exact | null {
+function calculateLineProfit(records: Records, line: Row<'orderLine'>): Exact | null {
   const order = records.get('order', line.orderId);
   if (!order || !line.price) {
     return null;
@@ -62,25 +32,32 @@ function calculateLineProfit(records: Records, line: OrderLine): Exact | null {
   return calculateSaleProfit(lineSale, calculateActualCost(records, line));
 }
 
+/** A whole `amount` is not rounded, so that it keeps its decimals after a change of currency. */
+function prorateAmount(records: Records, amount: Numeric, share: Exact): Exact {
+  return share.compare(ONE) === 0 ? exact(amount) : share.times(amount).round(moneyPlaces(records));
+}
+
 /** Every machine on a line earns its own wear. Only the printer earns the line's profit. */
 export function calculatePayback(records: Records, machine: Row<'machine'>): Payback {
+  const unknownLineIds = new Set<string>();
   let wear = ZERO;
   let profit = ZERO;
-  let unknownLineCount = 0;
-  for (const { line, machineIndex } of listDeliveredUses(records, machine.id)) {
-    wear = wear.plus(line.cost?.wearByMachine[machineIndex] ?? ZERO);
+  for (const work of listSoldWork(records, machine.id)) {
+    const { line, origin, machineIndex, originShare, lineShare } = work;
+    const originWear = origin.cost?.wearByMachine[machineIndex] ?? ZERO;
+    wear = wear.plus(prorateAmount(records, originWear, originShare));
     const isLinePrinter = machine.type === 'printer' && machineIndex === PRINTER_INDEX;
     const lineProfit = isLinePrinter ? calculateLineProfit(records, line) : ZERO;
     if (lineProfit === null) {
-      unknownLineCount += 1;
+      unknownLineIds.add(line.id);
     } else {
-      profit = profit.plus(lineProfit);
+      profit = profit.plus(prorateAmount(records, lineProfit, lineShare));
     }
   }
   const earned = wear.plus(profit);
   const purchaseCost = exact(machine.purchaseCost ?? ZERO);
   const paybackPct = calculatePercentage(earned, purchaseCost);
-  return { wear, profit, earned, paybackPct, unknownLineCount };
+  return { wear, profit, earned, paybackPct, unknownLineCount: unknownLineIds.size };
 }
 
 /** Sums a printer's timers up to `now`. Other machines have no timers and use their hours sold. */
@@ -94,12 +71,13 @@ export function calculateHoursRun(records: Records, machine: Row<'machine'>, now
   return exact(totalSeconds).over(SECONDS_PER_HOUR);
 }
 
-/** Sums the time of `machineId` that was quoted on delivered order lines. */
+/** Sums the time of `machineId` that was quoted for the pieces on delivered orders. */
 export function calculateHoursSold(records: Records, machineId: string): Exact {
   let totalSeconds = ZERO;
-  for (const { line, machineIndex } of listDeliveredUses(records, machineId)) {
-    const plateSeconds = line.job.machines[machineIndex]?.seconds ?? ZERO;
-    totalSeconds = totalSeconds.plus(runsOf(line.job).times(plateSeconds).round(0));
+  for (const { origin, machineIndex, originShare } of listSoldWork(records, machineId)) {
+    const plateSeconds = origin.job.machines[machineIndex]?.seconds ?? ZERO;
+    const originSeconds = runsOf(origin.job).times(plateSeconds);
+    totalSeconds = totalSeconds.plus(originShare.times(originSeconds).round(0));
   }
   return totalSeconds.over(SECONDS_PER_HOUR);
 }

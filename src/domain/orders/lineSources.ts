@@ -1,10 +1,16 @@
-import { buildModelJob, buildStockSaleJob, getModelSource, requireModel } from '../catalog/jobs';
+import {
+  buildModelJob,
+  buildStockSaleJob,
+  findSaleModel,
+  getModelSource,
+  requireModel,
+} from '../catalog/jobs';
 import { jobOf } from '../pricing/calculation';
+import { listCalculations } from '../pricing/defaults';
 import { isEmptyJob } from '../pricing/quote';
 import type { Records } from '../records/records';
 import { byName } from '../search';
 import { buildCalculationLine, type LineInput } from './lines';
-import { listCalculations } from '../pricing/defaults';
 
 export const LINE_ORIGINS = ['calculation', 'catalog', 'stock'] as const;
 export type LineOrigin = (typeof LINE_ORIGINS)[number];
@@ -63,7 +69,7 @@ export function buildLine(records: Records, source: LineSource, quantity: number
         soldFromStock: false,
       };
     case 'item': {
-      const [model] = records.where('model', 'itemId', id);
+      const model = findSaleModel(records, id);
       return {
         name,
         job: buildStockSaleJob(records, id, quantity),

@@ -4,7 +4,7 @@ import {
   calculatePayback,
 } from '@/domain/equipment/payback';
 import { create, update } from '@/domain/records/change';
-import { printer } from '../../../../test/support/records';
+import { printer, settings } from '../../../../test/support/records';
 import {
   buildCost,
   buildDeliveredOrder,
@@ -53,6 +53,12 @@ test('payback is the amount earned over the purchase cost', async () => {
 
 test('another machine on the line earns only its wear', async () => {
   const { earned } = await getPayback('dryer', buildDeliveredOrder(1, [LINE]));
+  expect(earned.toDecimal()).toBe('0.5');
+});
+
+test('earnings keep their cents after a change to yen', async () => {
+  const changes = [...buildDeliveredOrder(1, [LINE]), settings({ currency: 'JPY' })];
+  const { earned } = await getPayback('dryer', changes);
   expect(earned.toDecimal()).toBe('0.5');
 });
 
