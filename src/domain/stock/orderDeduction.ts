@@ -1,6 +1,8 @@
 import { create, update, type Action, type Change } from '../records/change';
 import { isDeductingStatus } from '../records/orderFields';
 import type { Records } from '../records/records';
+import { Refusal } from '../refusal';
+import { SYNC_LIMITS } from '../sync/protocol';
 import type { Entry } from './entry';
 import {
   listLiveDeductions,
@@ -9,6 +11,9 @@ import {
 } from './pendingDeductions';
 import { isInFinishedGoods } from './productionRuns';
 import { findShortages, type Shortage } from './shortages';
+
+/** Leaves room in the change set for the order's status and its log entry. */
+const MAX_DEDUCTION_COUNT = SYNC_LIMITS.changesPerSet - 2;
 
 function listAutomaticDeductions(records: Records, orderId: string): PendingDeduction[] {
   return listPendingDeductions(records, orderId).filter(deduction => deduction.isAutomatic);
@@ -47,16 +52,24 @@ export function buildDeductionChange(deduction: PendingDeduction, timestamp: num
 
 /** For every move into Ready or Delivered. Idempotent, and it respects an undo. */
 export function deductOrderStock(orderId: string): Action {
-  return ({ records, now }) =>
-    listAutomaticDeductions(records, orderId).map(deduction =>
-      buildDeductionChange(deduction, now),
-    );
+  return ({ records, now }) => {
+    const deductions = listAutomaticDeductions(records, orderId);
+    if (deductions.length > MAX_DEDUCTION_COUNT) {
+      throw new Refusal('orders:errors.tooManyDeductions');
+    }
+    return deductions.map(deduction => buildDeductionChange(deduction, now));
+  };
 }
 
-/** For "Use materials". Idempotent, and it also deducts what was undone or voided. */
+/**
+ * For "Use materials". It also deducts what was undone or voided, and never the same stock twice.
+ * Deductions beyond `MAX_DEDUCTION_COUNT` stay pending for the next call.
+ */
 export function deductOrderStockManually(orderId: string): Action {
   return ({ records, now }) =>
-    listPendingDeductions(records, orderId).map(deduction => buildDeductionChange(deduction, now));
+    listPendingDeductions(records, orderId)
+      .slice(0, MAX_DEDUCTION_COUNT)
+      .map(deduction => buildDeductionChange(deduction, now));
 }
 
 /** Returns the shortages that `deductOrderStock(orderId)` would record. */

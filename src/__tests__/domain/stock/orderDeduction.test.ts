@@ -6,7 +6,7 @@ import {
   findOrderShortages,
   undoOrderDeduction,
 } from '@/domain/stock/orderDeduction';
-import { entry } from '../../../../test/support/records';
+import { entry, item, job, order, orderLine } from '../../../../test/support/records';
 import {
   addOrderLine,
   buildPieceItem,
@@ -162,6 +162,29 @@ test('the shortage of an order sums its lines', async () => {
   const { records } = await runActions(addLine, addOrderLine('second', buildPlaJob('900')));
   const shortages = findOrderShortages(records, 'order');
   expect(shortages.map(({ missingQty }) => missingQty.toDecimal())).toEqual(['50']);
+});
+
+describe('an order with more deductions than one change set holds', () => {
+  const itemIds = ['pla', 'red', 'green', 'blue'];
+  const materials = itemIds.map(itemId => ({ itemId, name: itemId, unit: 'g', qty: '1' }));
+  const addLargeOrder = () => [
+    ...itemIds.map(itemId => item(itemId)),
+    order('order', 1),
+    ...Array.from({ length: 100 }, (_, index) =>
+      orderLine(`line${index}`, 'order', { job: job({ materials }) }),
+    ),
+  ];
+
+  test('asks for "Use materials" before it reaches Ready', async () => {
+    await expect(runActions(addLargeOrder, moveToReady)).rejects.toThrow(
+      'orders:errors.tooManyDeductions',
+    );
+  });
+
+  test('is deducted in full by repeating "Use materials"', async () => {
+    const replica = await runActions(addLargeOrder, deductManually, deductManually, moveToReady);
+    expect(getQtyLeft(replica)).toBe('900');
+  });
 });
 
 describe('an operator’s offline deduction that arrives after the owner’s', () => {
