@@ -5,12 +5,29 @@ import { useReplica } from './useReplica';
 
 const POLL_INTERVAL_MS = 60_000;
 
-function subscribeToClock(onTick: () => void): () => void {
+const listeners = new Set<() => void>();
+let stopPolling: (() => void) | undefined;
+
+function startPolling(onTick: () => void): () => void {
   const intervalId = setInterval(onTick, POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', onTick);
   return () => {
     clearInterval(intervalId);
     subscription.remove();
+  };
+}
+
+/** All listeners share one timer, because every order card subscribes. */
+function subscribeToClock(listener: () => void): () => void {
+  if (listeners.size === 0) {
+    stopPolling = startPolling(() => listeners.forEach(notify => notify()));
+  }
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      stopPolling?.();
+    }
   };
 }
 

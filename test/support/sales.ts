@@ -1,38 +1,16 @@
 import { create } from '@/domain/records/change';
+import * as orders from './orders';
 import { job, order, orderLine } from './records';
-
-const NO_FEES = { marketplacePct: '0', acquiringPct: '0', feePerOrder: '0', feePerPiece: '0' };
 
 export const MID_MARCH = new Date(2025, 2, 15, 12).getTime();
 
 export function buildPrice(total, { tax = '0', taxKind = 'share', fees = '0' } = {}) {
-  return {
-    listUnitPrice: total,
-    discountPct: '0',
-    unitPrice: total,
-    subtotal: total,
-    tax,
-    fees,
-    total,
-    taxTerms: { kind: taxKind, pct: '0' },
-    feeTerms: NO_FEES,
-  };
+  return orders.buildPrice(total, { tax, fees, taxTerms: { kind: taxKind, pct: '0' } });
 }
 
 /** All of `total` is material unless `parts` says otherwise. */
 export function buildCost(total, parts = {}) {
-  return {
-    material: total,
-    electricity: '0',
-    wear: '0',
-    failures: '0',
-    labor: '0',
-    stockExtras: '0',
-    otherExtras: '0',
-    total,
-    wearByMachine: [],
-    ...parts,
-  };
+  return { ...orders.buildCost('0'), material: total, total, ...parts };
 }
 
 export function buildJobOnMachines(machineIds, seconds = '3600', fields = {}) {

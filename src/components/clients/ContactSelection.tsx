@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { BookUser } from 'lucide-react-native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListScreen, SearchField, Stack } from '@/components/common';
+import { Button, EmptyState, ListScreen, NoMatches, SearchField, Stack } from '@/components/common';
 import { showToast } from '@/contexts/overlays';
 import { importContacts, listImportCandidates, type Contact } from '@/domain/clients/contacts';
 import { searchClients } from '@/domain/clients/directory';
@@ -91,13 +91,7 @@ export function ContactSelection({ contacts }: { contacts: readonly Contact[] })
           onToggle={() => updateSelection([candidate.id], !selectedIds.has(candidate.id))}
         />
       )}
-      empty={
-        <EmptyState
-          icon={BookUser}
-          title={t('import.emptyTitle')}
-          message={t('list.noMatchMessage')}
-        />
-      }
+      empty={<NoMatches hint={t('list.noMatchMessage')} onReset={() => setQuery('')} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { getBranding } from '../branding/branding';
 import { dayOf } from '../days';
 import { compareByCreation } from '../orders/lines';
 import { getOrder } from '../orders/status';
@@ -9,7 +10,7 @@ import {
   type DocumentType,
   type Party,
 } from '../records/documentFields';
-import { SOLE_ID, type Row } from '../records/kinds';
+import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { settingsOf } from '../records/settings';
 import type { BillingDetails } from '../records/workshopFields';
@@ -85,10 +86,6 @@ function serializeContent(content: DocumentContent): string {
   return JSON.stringify(documentFields.content.schema.safeParse(content).data ?? content);
 }
 
-function getWorkshopLogo(records: Records): string | null {
-  return records.get('logo', SOLE_ID)?.dataUri ?? null;
-}
-
 export function getDocumentLogo(records: Records, issued: Row<'document'>): string | null {
   return records.get('documentLogo', issued.content.logoId)?.dataUri ?? null;
 }
@@ -104,7 +101,7 @@ export function findCurrentDocument(
   request: DocumentRequest,
 ): Row<'document'> | undefined {
   const latest = listDocuments(records, request.orderId).find(({ type }) => type === request.type);
-  if (!latest || getDocumentLogo(records, latest) !== getWorkshopLogo(records)) {
+  if (!latest || getDocumentLogo(records, latest) !== getBranding(records).logoDataUri) {
     return undefined;
   }
   const { localeTag, logoId } = latest.content;
@@ -130,7 +127,7 @@ export function issueDocument(documentId: string, request: DocumentRequest): Act
   return ({ records, deviceId, now, newId }) => {
     assertCanIssue(records, request);
     const changes: Change[] = [];
-    const dataUri = getWorkshopLogo(records);
+    const dataUri = getBranding(records).logoDataUri;
     let logoId = records.all('documentLogo').find(logo => logo.dataUri === dataUri)?.id ?? null;
     if (dataUri !== null && logoId === null) {
       logoId = newId();

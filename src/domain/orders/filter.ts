@@ -1,10 +1,10 @@
-import { addDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns';
 import { dayOf } from '../days';
 import type { Row } from '../records/kinds';
 import { isActiveStatus, type OrderColor, type OrderStatus } from '../records/orderFields';
 import type { Records } from '../records/records';
 import { foldText, wordMatcher } from '../search';
-import { compareByDeadline } from './schedule';
+import { compareByDeadline, isOverdue } from './schedule';
 
 type Order = Row<'order'>;
 
@@ -28,8 +28,9 @@ export const EMPTY_ORDER_FILTER: OrderFilter = {
 
 const DAYS_PER_WEEK = 7;
 
-function createDeadlineMatcher(filter: DeadlineFilter, today: string) {
-  const lastDayOfWeek = dayOf(addDays(parseISO(today), DAYS_PER_WEEK));
+function createDeadlineMatcher(filter: DeadlineFilter, now: number) {
+  const today = dayOf(now);
+  const lastDayOfWeek = dayOf(addDays(now, DAYS_PER_WEEK));
   return ({ status, deadline }: Order): boolean => {
     if (!isActiveStatus(status)) {
       return false;
@@ -40,15 +41,15 @@ function createDeadlineMatcher(filter: DeadlineFilter, today: string) {
       case 'today':
         return deadline === today;
       case 'overdue':
-        return deadline !== null && deadline < today;
+        return isOverdue({ status, deadline }, now);
       case 'week':
         return deadline !== null && deadline >= today && deadline <= lastDayOfWeek;
     }
   };
 }
 
-/** `today` is the local calendar day. A deadline filter matches active orders only. */
-export function filterOrders(orders: readonly Order[], filter: OrderFilter, today: string) {
+/** A deadline filter matches active orders only, by the local calendar day of `now`. */
+export function filterOrders(orders: readonly Order[], filter: OrderFilter, now: number) {
   let matches = orders;
   for (const field of ['status', 'color', 'clientId'] as const) {
     if (filter[field] !== null) {
@@ -56,7 +57,7 @@ export function filterOrders(orders: readonly Order[], filter: OrderFilter, toda
     }
   }
   if (filter.deadline !== null) {
-    matches = matches.filter(createDeadlineMatcher(filter.deadline, today));
+    matches = matches.filter(createDeadlineMatcher(filter.deadline, now));
   }
   return matches;
 }

@@ -18,7 +18,6 @@ import { ExportOrdersButton } from '@/components/orders/ExportOrdersButton';
 import { MoveOrderSheet } from '@/components/orders/MoveOrderSheet';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { OrderFilterChips } from '@/components/orders/OrderFilterChips';
-import { dayOf } from '@/domain/days';
 import { EMPTY_ORDER_FILTER, filterOrders, listOrders, searchOrders } from '@/domain/orders/filter';
 import { useStartOfToday } from '@/hooks/useStartOfToday';
 import { usePreference } from '@/hooks/usePreference';
@@ -35,7 +34,7 @@ const boardPreference: Preference<boolean> = {
 export default function OrdersScreen() {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
-  const today = dayOf(useStartOfToday());
+  const today = useStartOfToday();
   const [isBoard, setIsBoard] = usePreference(boardPreference);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(EMPTY_ORDER_FILTER);

@@ -11,6 +11,7 @@ import { client, order, orderLine } from '../../../../test/support/records';
 import { openReplica } from '../../../../test/support/store';
 
 const TODAY = '2025-03-10';
+const NOW = new Date(`${TODAY}T12:00:00`).getTime();
 const WORKSHOP = [
   client('cafe', { name: 'Café Grün' }),
   order('late', 1, { deadline: '2025-03-09', color: 'red', clientId: 'cafe' }),
@@ -35,7 +36,7 @@ test.each([
   [{ deadline: 'none' }, [2]],
 ])('the filter %j matches orders %j', async (filter, expected) => {
   const { records } = await openReplica(WORKSHOP);
-  const orders = filterOrders(listOrders(records), { ...EMPTY_ORDER_FILTER, ...filter }, TODAY);
+  const orders = filterOrders(listOrders(records), { ...EMPTY_ORDER_FILTER, ...filter }, NOW);
   expect(getNumbers(orders)).toEqual(expected);
 });
 
