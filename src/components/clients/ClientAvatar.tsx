@@ -4,7 +4,7 @@ import { radius, usePalette } from '@/theme';
 
 const TONES = ['info', 'violet', 'teal', 'good', 'warning'] as const;
 
-function initialsOf(name: string): string {
+function getInitials(name: string): string {
   const words = name.split(/[\s!-/:-@]+/).filter(Boolean);
   return words
     .slice(0, 2)
@@ -20,7 +20,7 @@ export function ClientAvatar({ name, large }: { name: string; large?: boolean })
   return (
     <View aria-hidden style={[styles.disc, large && styles.large, { backgroundColor: tint }]}>
       <Text variant={large ? 'heading' : 'strong'} tone={tone} maxFontSizeMultiplier={1.2}>
-        {initialsOf(name)}
+        {getInitials(name)}
       </Text>
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, ListRow, RowGroup, Stack, Text } from '@/components/common';
 import { FieldFrame, TextField } from '@/components/form';
 import { useFieldBox } from '@/components/form/FieldFrame';
-import { clientsByName, searchClients } from '@/domain/clients/directory';
+import { listClients, searchClients } from '@/domain/clients/directory';
 import { looksLikePhone } from '@/domain/clients/phone';
 import { isEmail } from '@/domain/clients/saveClient';
 import { useRecord, useRecords } from '@/hooks/useRecords';
@@ -18,9 +18,9 @@ interface Props {
   onChange(id: string | null): void;
 }
 
-const MOST_SUGGESTED = 5;
+const MAX_SUGGESTION_COUNT = 5;
 
-function detailsIn(text: string) {
+function parseClientDetails(text: string) {
   if (looksLikePhone(text)) {
     return { phone: text };
   }
@@ -30,36 +30,36 @@ function detailsIn(text: string) {
 /** Suggests clients while a name or phone number is typed, and can add one. */
 export function ClientField({ value, onChange }: Props) {
   const { t } = useTranslation('clients');
-  const box = useFieldBox(undefined, false);
-  const chosen = useRecord('client', value);
+  const boxStyle = useFieldBox(undefined, false);
+  const selectedClient = useRecord('client', value);
   const [query, setQuery] = useState('');
-  const [adding, setAdding] = useState(false);
-  const typed = query.trim();
+  const [isAdding, setIsAdding] = useState(false);
+  const trimmedQuery = query.trim();
   const suggestions = useRecords(
     records =>
-      (typed ? searchClients(clientsByName(records), typed) : [])
+      (trimmedQuery ? searchClients(listClients(records), trimmedQuery) : [])
         .filter(client => !client.archived)
-        .slice(0, MOST_SUGGESTED),
-    [typed],
+        .slice(0, MAX_SUGGESTION_COUNT),
+    [trimmedQuery],
   );
 
-  function choose(id: string) {
+  function selectClient(id: string) {
     setQuery('');
     onChange(id);
   }
 
   return (
     <Stack gap="sm">
-      {chosen ? (
+      {selectedClient ? (
         <FieldFrame label={t('client')}>
-          <View style={[box, styles.chosen]}>
+          <View style={[boxStyle, styles.selectedClient]}>
             <Text grow numberOfLines={1}>
-              {chosen.name}
+              {selectedClient.name}
             </Text>
-            <DiscountBadge pct={chosen.discountPct} />
+            <DiscountBadge pct={selectedClient.discountPct} />
             <IconButton
               icon={X}
-              label={t('field.clear', { name: chosen.name })}
+              label={t('field.clear', { name: selectedClient.name })}
               onPress={() => onChange(null)}
             />
           </View>
@@ -71,31 +71,35 @@ export function ClientField({ value, onChange }: Props) {
           value={query}
           onChange={setQuery}
           onSubmitEditing={() =>
-            suggestions.length === 1 && suggestions[0] && choose(suggestions[0].id)
+            suggestions.length === 1 && suggestions[0] && selectClient(suggestions[0].id)
           }
           autoCapitalize="words"
           autoCorrect={false}
           autoComplete="off"
         />
       )}
-      {!chosen && typed !== '' && (
+      {!selectedClient && trimmedQuery !== '' && (
         <RowGroup>
           {suggestions.map(client => (
-            <ClientRow key={client.id} client={client} onPress={() => choose(client.id)} />
+            <ClientRow key={client.id} client={client} onPress={() => selectClient(client.id)} />
           ))}
           <ListRow
             icon={UserPlus}
-            title={t('field.add', { text: typed })}
+            title={t('field.add', { text: trimmedQuery })}
             end={null}
-            onPress={() => setAdding(true)}
+            onPress={() => setIsAdding(true)}
           />
         </RowGroup>
       )}
-      {adding && (
-        <ClientSheet client={detailsIn(typed)} onSaved={choose} onClose={() => setAdding(false)} />
+      {isAdding && (
+        <ClientSheet
+          client={parseClientDetails(trimmedQuery)}
+          onSaved={selectClient}
+          onClose={() => setIsAdding(false)}
+        />
       )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ chosen: { paddingRight: 0 } });
+const styles = StyleSheet.create({ selectedClient: { paddingRight: 0 } });

@@ -2,7 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, Fold, Stack } from '@/components/common';
 import { FormNumber, FormSheet, FormText } from '@/components/form';
-import { categoriesOf } from '@/domain/clients/directory';
+import { listCategories } from '@/domain/clients/directory';
 import { addClient, BLANK_CLIENT, editClient, isEmail } from '@/domain/clients/saveClient';
 import { RULES } from '@/domain/numbers/rules';
 import type { Fields } from '@/domain/records/kinds';
@@ -25,27 +25,27 @@ export function ClientSheet({ client, onSaved, onClose }: Props) {
   const { seeMoney } = useAccess();
   const { newId } = useReplica();
   const commit = useCommit();
-  const categories = useRecords(records => categoriesOf(records.all('client')), []);
+  const categories = useRecords(records => listCategories(records.all('client')), []);
   const form = useForm<Client>({ defaultValues: { ...BLANK_CLIENT, ...client } });
   const { control } = form;
   const [category, legalName] = useWatch({ control, name: ['category', 'legalName'] });
 
-  async function save(values: Client, changed: Partial<Client>) {
+  async function saveClient(values: Client, changedFields: Partial<Client>) {
     const id = client?.id ?? newId();
-    const saved = await commit(context =>
-      client?.id ? editClient(context, id, changed) : addClient(context, id, values),
+    const isSaved = await commit(context =>
+      client?.id ? editClient(context, id, changedFields) : addClient(context, id, values),
     );
-    if (saved) {
+    if (isSaved) {
       onSaved?.(id);
     }
-    return saved;
+    return isSaved;
   }
 
   return (
     <FormSheet
       title={t(client?.id ? 'form.editTitle' : 'add')}
       form={form}
-      onSave={save}
+      onSave={saveClient}
       onClose={onClose}
     >
       <FormText
@@ -79,13 +79,13 @@ export function ClientSheet({ client, onSaved, onClose }: Props) {
       </Stack>
       {categories.length > 0 && (
         <ChipRow label={t('form.categories')}>
-          {categories.map(each => (
+          {categories.map(name => (
             <Chip
-              key={each}
-              label={each}
-              selected={each === category}
+              key={name}
+              label={name}
+              selected={name === category}
               onPress={() =>
-                form.setValue('category', each === category ? '' : each, { shouldDirty: true })
+                form.setValue('category', name === category ? '' : name, { shouldDirty: true })
               }
             />
           ))}

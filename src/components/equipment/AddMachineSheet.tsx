@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  freeName,
+  findUniqueName,
   isPrinterGroup,
   type MachineDraft,
   type MachineGroup,
@@ -15,7 +15,7 @@ import { PresetSheet } from './PresetSheet';
 
 interface Props {
   groups: readonly MachineGroup[];
-  firstGroup?: MachineGroup;
+  initialGroup?: MachineGroup;
   /** A printer's name, as a slicer file gave it. */
   suggested?: string;
   onAdded(id: string): void;
@@ -23,30 +23,30 @@ interface Props {
 }
 
 /** Two steps: a brand preset, then the form that it fills. */
-export function AddMachineSheet({ onAdded, onClose, ...choice }: Props) {
+export function AddMachineSheet({ onAdded, onClose, ...presetProps }: Props) {
   const { t } = useTranslation('equipment');
   const { records, newId } = useReplica();
   const commit = useCommit();
   const [draft, setDraft] = useState<MachineDraft | null>(null);
-  const title = t(choice.groups.every(isPrinterGroup) ? 'addPrinter' : 'addMachine');
+  const title = t(presetProps.groups.every(isPrinterGroup) ? 'addPrinter' : 'addMachine');
 
-  async function save(machine: Fields<'machine'>) {
+  async function saveMachine(machine: Fields<'machine'>) {
     const id = newId();
-    const saved = await commit(() => [create('machine', id, machine)]);
-    if (saved) {
+    const isSaved = await commit(() => [create('machine', id, machine)]);
+    if (isSaved) {
       onAdded(id);
     }
-    return saved;
+    return isSaved;
   }
 
   return draft ? (
-    <MachineSheet title={title} machine={draft} onSave={save} onClose={onClose} />
+    <MachineSheet title={title} machine={draft} onSave={saveMachine} onClose={onClose} />
   ) : (
     <PresetSheet
-      {...choice}
+      {...presetProps}
       title={title}
-      onPick={picked =>
-        setDraft({ ...picked, name: freeName(picked.name, records.all('machine')) })
+      onPick={machine =>
+        setDraft({ ...machine, name: findUniqueName(machine.name, records.all('machine')) })
       }
       onClose={onClose}
     />

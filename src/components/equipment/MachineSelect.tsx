@@ -25,45 +25,53 @@ interface Props extends FrameProps {
 
 export function MachineSelect({ tech, extras, value, onChange, suggested, ...frame }: Props) {
   const { t } = useTranslation('equipment');
-  const powerText = usePowerText();
-  const mayAdd = useAccess().sections.includes('printers');
+  const formatPower = usePowerText();
+  const canAdd = useAccess().sections.includes('printers');
   const machines = useRecords(records => [...records.all('machine')].sort(byName), []);
-  const [adding, setAdding] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
 
   const groups = MACHINE_GROUPS.filter(group =>
     isPrinterGroup(group) ? !extras && group === (tech ?? group) : extras,
   );
   // An archived machine stays in a calculation that already names it.
   const options = machines
-    .filter(each => each.id === value || (!each.archived && groups.includes(groupOf(each))))
-    .map(each => ({
-      value: each.id,
-      label: each.name,
-      hint: `${t(`group.${groupOf(each)}`)} · ${powerText(each)}`,
+    .filter(
+      machine => machine.id === value || (!machine.archived && groups.includes(groupOf(machine))),
+    )
+    .map(machine => ({
+      value: machine.id,
+      label: machine.name,
+      hint: `${t(`group.${groupOf(machine)}`)} · ${formatPower(machine)}`,
     }));
-  const add = mayAdd
-    ? { label: t(extras ? 'addMachine' : 'addPrinter'), onPress: () => setAdding(true) }
+  const addAction = canAdd
+    ? { label: t(extras ? 'addMachine' : 'addPrinter'), onPress: () => setIsAdding(true) }
     : undefined;
 
   return (
     <>
-      {add && options.length === 0 ? (
+      {addAction && options.length === 0 ? (
         <PickerButton
           {...frame}
           text={undefined}
-          placeholder={add.label}
+          placeholder={addAction.label}
           icon={Plus}
-          onPress={add.onPress}
+          onPress={addAction.onPress}
         />
       ) : (
-        <SelectField {...frame} options={options} value={value} onChange={onChange} add={add} />
+        <SelectField
+          {...frame}
+          options={options}
+          value={value}
+          onChange={onChange}
+          add={addAction}
+        />
       )}
-      {adding && (
+      {isAdding && (
         <AddMachineSheet
           groups={groups}
           suggested={suggested}
           onAdded={onChange}
-          onClose={() => setAdding(false)}
+          onClose={() => setIsAdding(false)}
         />
       )}
     </>

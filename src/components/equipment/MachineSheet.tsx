@@ -12,7 +12,7 @@ type Machine = Fields<'machine'>;
 interface Props {
   title: string;
   machine: MachineDraft;
-  onSave(machine: Machine, changed: Partial<Machine>): Promise<boolean>;
+  onSave(machine: Machine, changedFields: Partial<Machine>): Promise<boolean>;
   onClose(): void;
 }
 
@@ -24,19 +24,19 @@ export function MachineSheet({ title, machine, onSave, onClose }: Props) {
   });
   const { control } = form;
   const watts = useWatch({ control, name: 'watts' });
-  const estimated = machine.wattsEstimated && watts === machine.watts;
+  const isEstimated = machine.wattsEstimated && watts === machine.watts;
 
-  function save(values: Machine, typed: Partial<Machine>) {
-    const changed = {
-      ...typed,
-      ...(typed.name && { name: typed.name.trim() }),
-      ...(typed.watts && { wattsEstimated: false }),
+  function saveMachine(values: Machine, editedFields: Partial<Machine>) {
+    const changedFields = {
+      ...editedFields,
+      ...(editedFields.name && { name: editedFields.name.trim() }),
+      ...(editedFields.watts && { wattsEstimated: false }),
     };
-    return onSave({ ...values, ...changed }, changed);
+    return onSave({ ...values, ...changedFields }, changedFields);
   }
 
   return (
-    <FormSheet title={title} form={form} onSave={save} onClose={onClose}>
+    <FormSheet title={title} form={form} onSave={saveMachine} onClose={onClose}>
       <FormText control={control} name="name" label={t('form.name')} required />
       {seeMoney && (
         <FormNumber
@@ -55,7 +55,7 @@ export function MachineSheet({ title, machine, onSave, onClose }: Props) {
           rule={RULES.watts}
           label={t('form.watts')}
           suffix={t('form.wattsUnit')}
-          hint={t(estimated ? 'form.wattsEstimatedHint' : 'form.wattsHint')}
+          hint={t(isEstimated ? 'form.wattsEstimatedHint' : 'form.wattsHint')}
           required
           grow
         />

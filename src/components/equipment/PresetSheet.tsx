@@ -12,7 +12,11 @@ import {
   Stack,
   Text,
 } from '@/components/common';
-import { blankMachine, type MachineDraft, type MachineGroup } from '@/domain/equipment/machines';
+import {
+  createBlankMachine,
+  type MachineDraft,
+  type MachineGroup,
+} from '@/domain/equipment/machines';
 import { presetNamed, PRESETS } from '@/domain/equipment/presets';
 import { foldText, wordMatcher } from '@/domain/search';
 import { space } from '@/theme';
@@ -21,25 +25,25 @@ import { usePowerText } from './usePowerText';
 interface Props {
   title: string;
   groups: readonly MachineGroup[];
-  firstGroup?: MachineGroup;
+  initialGroup?: MachineGroup;
   suggested?: string;
   onPick(machine: MachineDraft): void;
   onClose(): void;
 }
 
-export function PresetSheet({ title, groups, firstGroup, suggested, onPick, onClose }: Props) {
+export function PresetSheet({ title, groups, initialGroup, suggested, onPick, onClose }: Props) {
   const { t } = useTranslation('equipment');
-  const powerText = usePowerText();
-  const named = suggested ? presetNamed(suggested, groups) : undefined;
-  const [group, setGroup] = useState(named?.group ?? firstGroup ?? groups[0] ?? 'fdm');
+  const formatPower = usePowerText();
+  const suggestedPreset = suggested ? presetNamed(suggested, groups) : undefined;
+  const [group, setGroup] = useState(suggestedPreset?.group ?? initialGroup ?? groups[0] ?? 'fdm');
   const [query, setQuery] = useState('');
-  const typed = query.trim();
-  const matches = wordMatcher(typed);
-  const found = PRESETS.filter(preset =>
-    typed
-      ? groups.includes(preset.group) && matches(foldText(preset.machine.name))
+  const trimmedQuery = query.trim();
+  const hasQueryWords = wordMatcher(trimmedQuery);
+  const visiblePresets = PRESETS.filter(preset =>
+    trimmedQuery
+      ? groups.includes(preset.group) && hasQueryWords(foldText(preset.machine.name))
       : preset.group === group,
-  ).sort((a, b) => Number(b === named) - Number(a === named));
+  ).sort((a, b) => Number(b === suggestedPreset) - Number(a === suggestedPreset));
 
   return (
     <Sheet
@@ -53,13 +57,13 @@ export function PresetSheet({ title, groups, firstGroup, suggested, onPick, onCl
           </Stack>
           {groups.length > 1 && (
             <ChipRow label={t('type')}>
-              {groups.map(each => (
+              {groups.map(option => (
                 <Chip
-                  key={each}
+                  key={option}
                   role="radio"
-                  label={t(`groups.${each}`)}
-                  selected={each === group}
-                  onPress={() => setGroup(each)}
+                  label={t(`groups.${option}`)}
+                  selected={option === group}
+                  onPress={() => setGroup(option)}
                 />
               ))}
             </ChipRow>
@@ -69,21 +73,25 @@ export function PresetSheet({ title, groups, firstGroup, suggested, onPick, onCl
       footer={
         <Button
           label={t('presets.other')}
-          onPress={() => onPick(blankMachine(group, typed || suggested))}
+          onPress={() => onPick(createBlankMachine(group, trimmedQuery || suggested))}
         />
       }
     >
-      {found.map(preset => (
+      {visiblePresets.map(preset => (
         <ListRow
           key={preset.machine.name}
           title={preset.machine.name}
-          subtitle={`${t(`group.${preset.group}`)} · ${powerText(preset.machine)}`}
-          end={preset === named ? <Badge tone="accent" label={t('presets.inFile')} /> : undefined}
+          subtitle={`${t(`group.${preset.group}`)} · ${formatPower(preset.machine)}`}
+          end={
+            preset === suggestedPreset ? (
+              <Badge tone="accent" label={t('presets.inFile')} />
+            ) : undefined
+          }
           onPress={() => onPick(preset.machine)}
         />
       ))}
-      {found.length === 0 && (
-        <Text tone="quiet" style={styles.remark}>
+      {visiblePresets.length === 0 && (
+        <Text tone="quiet" style={styles.emptyMessage}>
           {t('presets.noMatch')}
         </Text>
       )}
@@ -91,4 +99,4 @@ export function PresetSheet({ title, groups, firstGroup, suggested, onPick, onCl
   );
 }
 
-const styles = StyleSheet.create({ remark: { padding: space.lg } });
+const styles = StyleSheet.create({ emptyMessage: { padding: space.lg } });

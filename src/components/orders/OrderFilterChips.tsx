@@ -1,7 +1,7 @@
 import { CalendarClock, CircleDot, Palette, User } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/common';
-import { clientsByName } from '@/domain/clients/directory';
+import { listClients } from '@/domain/clients/directory';
 import { DEADLINE_FILTERS, type OrderFilter } from '@/domain/orders/filter';
 import { ORDER_COLORS, ORDER_STATUSES, type OrderColor } from '@/domain/records/orderFields';
 import { useReplica } from '@/hooks/useReplica';
@@ -20,7 +20,7 @@ export function OrderFilterChips({ filter, hideStatus, onChange }: Props) {
   const { t } = useTranslation('orders');
   const { records } = useReplica();
   const listClientIds = () =>
-    clientsByName(records)
+    listClients(records)
       .map(client => client.id)
       .filter(clientId => records.where('order', 'clientId', clientId).length > 0);
   return (

@@ -2,7 +2,7 @@ import { create, type ActionContext, type Change } from '../records/change';
 import { name as nameSchema } from '../records/field';
 import type { Records } from '../records/records';
 import { byName, foldText } from '../search';
-import { getPhoneIndexKey, isSamePhone, readPhone, type Phone } from './phone';
+import { getPhoneIndexKey, isSamePhone, parsePhone, type Phone } from './phone';
 import { BLANK_CLIENT, isEmail } from './saveClient';
 
 /** An entry of the device's address book. */
@@ -39,7 +39,7 @@ function countDetails(contact: Contact): number {
 }
 
 function parseIdentifiers(contact: Contact) {
-  const phones = contact.phones.map(readPhone).filter(phone => getPhoneIndexKey(phone) !== null);
+  const phones = contact.phones.map(parsePhone).filter(phone => getPhoneIndexKey(phone) !== null);
   const emails = contact.emails.map(email => email.toLowerCase());
   const hasNameOnly = phones.length === 0 && emails.length === 0;
   return { name: foldText(contact.name), phones, emails, hasNameOnly };

@@ -1,17 +1,17 @@
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { byName, foldText, wordMatcher } from '../search';
-import { digitsOf, looksLikePhone, phoneHolds, readPhone, type Phone } from './phone';
+import { extractDigits, looksLikePhone, matchesPhoneQuery, parsePhone, type Phone } from './phone';
 
 type Client = Row<'client'>;
 
-const sorted = new WeakMap<readonly Client[], readonly Client[]>();
+const sortedClientsCache = new WeakMap<readonly Client[], readonly Client[]>();
 
-/** Every client by name, archived ones too. */
-export function clientsByName(records: Records): readonly Client[] {
-  const all = records.all('client');
-  const clients = sorted.get(all) ?? [...all].sort(byName);
-  sorted.set(all, clients);
+/** Returns all clients, including archived ones, sorted by name. */
+export function listClients(records: Records): readonly Client[] {
+  const rows = records.all('client');
+  const clients = sortedClientsCache.get(rows) ?? [...rows].sort(byName);
+  sortedClientsCache.set(rows, clients);
   return clients;
 }
 
@@ -30,9 +30,9 @@ function getSearchTerms(client: Searchable): SearchTerms {
   let terms = searchTermsCache.get(client);
   if (!terms) {
     const { name, legalName = '', email, category = '', phone } = client;
-    const digits = digitsOf(phone);
+    const digits = extractDigits(phone);
     const text = foldText(`${name} ${legalName} ${email} ${category} ${digits}`);
-    terms = { text, digits, phone: readPhone(phone) };
+    terms = { text, digits, phone: parsePhone(phone) };
     searchTermsCache.set(client, terms);
   }
   return terms;
@@ -51,13 +51,13 @@ export function searchClients<Item extends Searchable>(
     const hasQueryWords = wordMatcher(trimmedQuery);
     return clients.filter(client => hasQueryWords(getSearchTerms(client).text));
   }
-  const queryPhone = readPhone(trimmedQuery);
-  const queryDigits = digitsOf(trimmedQuery);
+  const queryPhone = parsePhone(trimmedQuery);
+  const queryDigits = extractDigits(trimmedQuery);
   const hasCallingCode = trimmedQuery.includes('+');
   return clients.filter(client => {
     const { text, digits, phone } = getSearchTerms(client);
     const hasQueryDigits = !hasCallingCode && digits.includes(queryDigits);
-    return hasQueryDigits || text.includes(trimmedQuery) || phoneHolds(phone, queryPhone);
+    return hasQueryDigits || text.includes(trimmedQuery) || matchesPhoneQuery(phone, queryPhone);
   });
 }
 
@@ -77,7 +77,7 @@ export function filterClients(clients: readonly Client[], filter: ClientFilter):
 }
 
 /** The categories in use, each under the spelling that came first. */
-export function categoriesOf(clients: readonly Client[]): string[] {
+export function listCategories(clients: readonly Client[]): string[] {
   const spellings = new Map<string, string>();
   for (const category of new Set(clients.map(client => client.category))) {
     if (category !== '' && !spellings.has(foldText(category))) {

@@ -9,20 +9,20 @@ export interface Phone {
 const CALLING_CODE = /^(1|7|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{0,3})/;
 const EXTENSION = /(ext|x|#|;|,).*$/i;
 
-const withoutZeros = (digits: string) => digits.replace(/^0+/, '');
+const stripLeadingZeros = (digits: string) => digits.replace(/^0+/, '');
 
-function international(digits: string): Phone {
+function parseInternationalDigits(digits: string): Phone {
   const country = CALLING_CODE.exec(digits)?.[0] ?? '';
-  return { country, national: withoutZeros(digits.slice(country.length)) };
+  return { country, national: stripLeadingZeros(digits.slice(country.length)) };
 }
 
-export const digitsOf = (text: string) => text.replace(/\D/g, '');
+export const extractDigits = (text: string) => text.replace(/\D/g, '');
 
-export function readPhone(text: string): Phone {
-  const digits = digitsOf(text.replace(/^[^\d+]*/, '').replace(EXTENSION, ''));
+export function parsePhone(text: string): Phone {
+  const digits = extractDigits(text.replace(/^[^\d+]*/, '').replace(EXTENSION, ''));
   return /^\D*\+/.test(text) || digits.startsWith('00')
-    ? international(withoutZeros(digits))
-    : { country: '', national: withoutZeros(digits) };
+    ? parseInternationalDigits(stripLeadingZeros(digits))
+    : { country: '', national: stripLeadingZeros(digits) };
 }
 
 /** Digits among the spaces, dashes and direction marks that phones put in numbers. */
@@ -30,26 +30,26 @@ export function looksLikePhone(text: string): boolean {
   return /\d/.test(text) && /^[\d\s+()./\u200e-\u2015\u202a-\u202e-]+$/.test(text);
 }
 
-const FEWEST_DIGITS_AFTER_PREFIX = 3;
+const MIN_DIGITS_AFTER_PREFIX = 3;
 
-/** Whether what was typed, perhaps with another prefix, is part of this number. */
-export function phoneHolds({ country, national }: Phone, typed: Phone): boolean {
-  const startsLike = (start: string) =>
-    start.length >= FEWEST_DIGITS_AFTER_PREFIX &&
-    (national.startsWith(start) || national.replace(/^(1|80?)/, '').startsWith(start));
-  if (typed.country) {
+/** Whether `query`, perhaps with another dialing prefix, is part of the number. */
+export function matchesPhoneQuery({ country, national }: Phone, query: Phone): boolean {
+  const startsWithDigits = (digits: string) =>
+    digits.length >= MIN_DIGITS_AFTER_PREFIX &&
+    (national.startsWith(digits) || national.replace(/^(1|80?)/, '').startsWith(digits));
+  if (query.country) {
     return country
-      ? (country + national).startsWith(typed.country + typed.national)
-      : startsLike(typed.national);
+      ? (country + national).startsWith(query.country + query.national)
+      : startsWithDigits(query.national);
   }
-  if (typed.national === '') {
+  if (query.national === '') {
     return false;
   }
   // Some countries dial 8 before a local number, and people leave out the plus.
-  const bare = country
-    ? typed.national.replace(/^80?/, '')
-    : international(typed.national).national;
-  return (country + national).includes(typed.national) || startsLike(bare);
+  const unprefixedDigits = country
+    ? query.national.replace(/^80?/, '')
+    : parseInternationalDigits(query.national).national;
+  return (country + national).includes(query.national) || startsWithDigits(unprefixedDigits);
 }
 
 const INDEX_KEY_LENGTH = 6;

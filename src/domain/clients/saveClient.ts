@@ -2,7 +2,7 @@ import { create, update, type ActionContext, type Change } from '../records/chan
 import type { Fields } from '../records/kinds';
 import { foldText } from '../search';
 import { trimTexts } from '../trimTexts';
-import { categoriesOf } from './directory';
+import { listCategories } from './directory';
 
 type Client = Fields<'client'>;
 
@@ -24,21 +24,31 @@ export function isEmail(text: string): boolean {
 }
 
 /** "retail" joins the other clients' "Retail" rather than starting a category. */
-function tidy({ records }: ActionContext, id: string, typed: Partial<Client>): Partial<Client> {
-  const fields = trimTexts(typed);
+function normalizeFields(
+  { records }: ActionContext,
+  id: string,
+  input: Partial<Client>,
+): Partial<Client> {
+  const fields = trimTexts(input);
   const { category } = fields;
   if (!category) {
     return fields;
   }
-  const others = records.all('client').filter(client => client.id !== id);
-  const known = categoriesOf(others).find(each => foldText(each) === foldText(category));
-  return { ...fields, category: known ?? category };
+  const otherClients = records.all('client').filter(client => client.id !== id);
+  const existingCategory = listCategories(otherClients).find(
+    name => foldText(name) === foldText(category),
+  );
+  return { ...fields, category: existingCategory ?? category };
 }
 
 export function addClient(context: ActionContext, id: string, fields: Partial<Client>): Change[] {
-  return [create('client', id, { ...BLANK_CLIENT, ...tidy(context, id, fields) })];
+  return [create('client', id, { ...BLANK_CLIENT, ...normalizeFields(context, id, fields) })];
 }
 
-export function editClient(context: ActionContext, id: string, changed: Partial<Client>): Change[] {
-  return [update('client', id, tidy(context, id, changed))];
+export function editClient(
+  context: ActionContext,
+  id: string,
+  changedFields: Partial<Client>,
+): Change[] {
+  return [update('client', id, normalizeFields(context, id, changedFields))];
 }

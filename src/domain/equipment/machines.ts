@@ -24,12 +24,12 @@ export function groupOf({ type, tech }: Fields<'machine'>): MachineGroup {
   return type === 'printer' ? (tech ?? 'fdm') : type;
 }
 
-const USUAL_LIFETIME_HOURS = '5000';
+const DEFAULT_LIFETIME_HOURS = '5000';
 
 /** A machine that is yet to be saved: its power may still be unknown. */
 export type MachineDraft = Omit<Fields<'machine'>, 'watts'> & { watts: string | null };
 
-export function blankMachine(group: MachineGroup, name = ''): MachineDraft {
+export function createBlankMachine(group: MachineGroup, name = ''): MachineDraft {
   return {
     ...(isPrinterGroup(group) ? { type: 'printer', tech: group } : { type: group, tech: null }),
     name,
@@ -37,7 +37,7 @@ export function blankMachine(group: MachineGroup, name = ''): MachineDraft {
     model: '',
     watts: null,
     wattsEstimated: false,
-    lifetimeHours: USUAL_LIFETIME_HOURS,
+    lifetimeHours: DEFAULT_LIFETIME_HOURS,
     purchaseCost: null,
     upkeepPerHour: null,
     archived: false,
@@ -45,13 +45,13 @@ export function blankMachine(group: MachineGroup, name = ''): MachineDraft {
 }
 
 /** A farm's second "Prusa MK4" becomes "Prusa MK4 #2". */
-export function freeName(name: string, machines: readonly { name: string }[]): string {
-  const taken = new Set(machines.map(machine => machine.name));
-  let free = name;
-  for (let number = 2; name !== '' && taken.has(free); number += 1) {
-    free = `${name} #${number}`;
+export function findUniqueName(name: string, machines: readonly { name: string }[]): string {
+  const existingNames = new Set(machines.map(machine => machine.name));
+  let uniqueName = name;
+  for (let number = 2; name !== '' && existingNames.has(uniqueName); number += 1) {
+    uniqueName = `${name} #${number}`;
   }
-  return free;
+  return uniqueName;
 }
 
 /** Returns every machine, in the order of `MACHINE_GROUPS` and by name within a group. */

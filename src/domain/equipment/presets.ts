@@ -1,11 +1,16 @@
 import { foldText } from '../search';
-import { blankMachine, MACHINE_GROUPS, type MachineDraft, type MachineGroup } from './machines';
+import {
+  createBlankMachine,
+  MACHINE_GROUPS,
+  type MachineDraft,
+  type MachineGroup,
+} from './machines';
 
-type Line = [brand: string, model: string, watts: number, basis?: 'published'];
+type PresetRow = [brand: string, model: string, watts: number, basis?: 'published'];
 
 // Average power while running, with PLA for filament printers. "published" marks
 // the maker's own average; every other figure is shown as an estimate.
-const TABLE: Record<MachineGroup, Line[]> = {
+const PRESET_ROWS: Record<MachineGroup, PresetRow[]> = {
   fdm: [
     ['Bambu Lab', 'A1 mini', 80, 'published'],
     ['Bambu Lab', 'A1', 95, 'published'],
@@ -84,10 +89,10 @@ interface Preset {
 }
 
 export const PRESETS: readonly Preset[] = MACHINE_GROUPS.flatMap(group =>
-  TABLE[group].map(([brand, model, watts, basis]) => ({
+  PRESET_ROWS[group].map(([brand, model, watts, basis]) => ({
     group,
     machine: {
-      ...blankMachine(group, `${brand} ${model}`.trim()),
+      ...createBlankMachine(group, `${brand} ${model}`.trim()),
       brand,
       model,
       watts: String(watts),
@@ -96,11 +101,11 @@ export const PRESETS: readonly Preset[] = MACHINE_GROUPS.flatMap(group =>
   })),
 );
 
-const wordsOf = (text: string): string[] => foldText(text).match(/[a-z0-9]+/g) ?? [];
+const splitWords = (text: string): string[] => foldText(text).match(/[a-z0-9]+/g) ?? [];
 
-/** Every run of neighboring words, joined, so that "Ender-3 V2" meets "ender3v2". */
-function wordRuns(text: string): Set<string> {
-  const words = wordsOf(text.slice(0, 200));
+/** Joins every sequence of adjacent words, so that "Ender-3 V2" matches "ender3v2". */
+function listWordSequences(text: string): Set<string> {
+  const words = splitWords(text.slice(0, 200));
   return new Set(
     words.flatMap((_, from) => words.map((__, to) => words.slice(from, to + 1).join(''))),
   );
@@ -108,13 +113,13 @@ function wordRuns(text: string): Set<string> {
 
 /** The preset that a slicer's name for a printer stands for, if any. */
 export function presetNamed(name: string, groups: readonly MachineGroup[]): Preset | undefined {
-  const runs = wordRuns(name);
-  const namesBrand = ({ machine }: Preset) => runs.has(wordsOf(machine.brand)[0] ?? ' ');
-  const whole = wordsOf(name).join('');
+  const sequences = listWordSequences(name);
+  const hasBrand = ({ machine }: Preset) => sequences.has(splitWords(machine.brand)[0] ?? ' ');
+  const joinedName = splitWords(name).join('');
   return PRESETS.filter(preset => {
-    const model = wordsOf(preset.machine.model).join('');
+    const model = splitWords(preset.machine.model).join('');
     // Without the brand, a word such as "mini" could belong to any maker.
-    const certain = namesBrand(preset) || whole.startsWith(model);
-    return groups.includes(preset.group) && runs.has(model) && certain;
+    const isUnambiguous = hasBrand(preset) || joinedName.startsWith(model);
+    return groups.includes(preset.group) && sequences.has(model) && isUnambiguous;
   }).sort((a, b) => b.machine.model.length - a.machine.model.length)[0];
 }

@@ -17,8 +17,8 @@ import {
   Stack,
 } from '@/components/common';
 import {
-  categoriesOf,
-  clientsByName,
+  listCategories,
+  listClients,
   filterClients,
   type ClientFilter,
 } from '@/domain/clients/directory';
@@ -33,10 +33,10 @@ export default function ClientsScreen() {
   const canImport = useOpenRoutes().includes('ContactImport');
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [isAdding, setIsAdding] = useState(false);
-  const clients = useRecords(records => clientsByName(records), []);
+  const clients = useRecords(records => listClients(records), []);
   const matchingClients = useMemo(() => filterClients(clients, filter), [clients, filter]);
   const categories = useMemo(
-    () => categoriesOf(clients.filter(client => !client.archived)),
+    () => listCategories(clients.filter(client => !client.archived)),
     [clients],
   );
   const showsArchivedChip = filter.archived || clients.some(client => client.archived);

@@ -95,7 +95,7 @@ export default function EquipmentScreen() {
       {isAdding && (
         <AddMachineSheet
           groups={MACHINE_GROUPS}
-          firstGroup={MACHINE_GROUPS.find(group => group === selectedFilter)}
+          initialGroup={MACHINE_GROUPS.find(group => group === selectedFilter)}
           onAdded={resetFilters}
           onClose={() => setIsAdding(false)}
         />

@@ -1,4 +1,4 @@
-import { clientsByName, filterClients, searchClients } from '@/domain/clients/directory';
+import { listClients, filterClients, searchClients } from '@/domain/clients/directory';
 import { addClient } from '@/domain/clients/saveClient';
 import { update } from '@/domain/records/change';
 import { client } from '../../../../test/support/records';
@@ -39,7 +39,7 @@ test.each([
   ['nobody', []],
 ])('searching for "%s" finds %j', async (query, expectedIds) => {
   const { records } = await openReplica(CLIENTS);
-  expect(listIds(searchClients(clientsByName(records), query))).toEqual(expectedIds);
+  expect(listIds(searchClients(listClients(records), query))).toEqual(expectedIds);
 });
 
 test.each([
@@ -48,18 +48,18 @@ test.each([
   [{ category: null, archived: true }, ['ru']],
 ])('the filter %j lists %j', async (filter, expectedIds) => {
   const { records } = await openReplica(CLIENTS);
-  expect(listIds(filterClients(clientsByName(records), { ...filter, query: '' }))).toEqual(
+  expect(listIds(filterClients(listClients(records), { ...filter, query: '' }))).toEqual(
     expectedIds,
   );
 });
 
 test('a renamed client moves to its new position', async () => {
   const replica = await openReplica([client('a'), client('b'), client('c')]);
-  clientsByName(replica.records);
+  listClients(replica.records);
 
   await replica.commit(() => [update('client', 'a', { name: 'z' })]);
 
-  expect(listIds(clientsByName(replica.records))).toEqual(['b', 'c', 'a']);
+  expect(listIds(listClients(replica.records))).toEqual(['b', 'c', 'a']);
 });
 
 test('a category typed in another case joins the existing one', async () => {

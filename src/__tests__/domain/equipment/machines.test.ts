@@ -1,6 +1,6 @@
 import {
   filterMachines,
-  freeName,
+  findUniqueName,
   listMachines,
   MACHINE_GROUPS,
 } from '@/domain/equipment/machines';
@@ -29,7 +29,7 @@ test.each([
 });
 
 test('a further machine of the same name gets the next free number', () => {
-  expect(freeName('MK4', [{ name: 'MK4' }, { name: 'MK4 #2' }])).toBe('MK4 #3');
+  expect(findUniqueName('MK4', [{ name: 'MK4' }, { name: 'MK4 #2' }])).toBe('MK4 #3');
 });
 
 test('every machine type has presets', () => {
