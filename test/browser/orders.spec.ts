@@ -67,6 +67,25 @@ test("a new order from a template opens with the client's discount applied", asy
   expect(await accessFaults(page)).toEqual([]);
 });
 
+test("a catalog line takes its template's price and deducts the model's components", async ({
+  page,
+}) => {
+  await openSeededPage(page, '/orders/order', [
+    ...createVaseCatalog(),
+    order('order', 1, { status: 'printing' }),
+  ]);
+
+  await button(page, /^Add item/).click();
+  await page.getByRole('radio', { name: 'Catalog' }).click();
+  await choose(page, 'Model to print', 'Vase');
+  await field(page, 'Quantity').fill('2');
+  await button(page, 'Add').click();
+  await button(page, 'Mark as Ready').click();
+
+  await expect(page.getByTestId('order-summary')).toContainText('$20.00');
+  await expect.poll(() => listLiveUses(page)).toMatchObject([{ itemId: 'PLA', qty: '100' }]);
+});
+
 test('selling from stock deducts only the finished good', async ({ page }) => {
   await openSeededPage(page, '/orders/order', [
     ...createVaseCatalog(),
@@ -116,8 +135,11 @@ test('search and filters narrow the list together', async ({ page }) => {
     order('second', 2, { color: 'red', clientId: 'Ada' }),
     order('third', 3, { color: 'red', notes: 'rush' }),
     order('fourth', 4, { clientId: 'Ada', notes: 'rush' }),
+    order('fifth', 5, { color: 'red', clientId: 'Ada', notes: 'rush', status: 'ready' }),
   ]);
 
+  await button(page, 'Status').click();
+  await page.getByRole('radio', { name: 'New' }).click();
   await button(page, 'Color').click();
   await page.getByRole('radio', { name: 'Red' }).click();
   await button(page, 'Client').click();
