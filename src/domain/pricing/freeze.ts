@@ -7,7 +7,7 @@ import { buildClientPatch, type CalculationPatch } from './edits';
 import type { Price, SaleTerms } from './price';
 import { buildPriceInput } from './priceInput';
 import { priceJob } from './priceJob';
-import { isEmptyJob } from './quote';
+import { isCostMissing } from './quote';
 
 const serializeAmount = (value: Exact | null) => value?.toDecimal() ?? null;
 
@@ -75,10 +75,6 @@ export function buildLineTerms(
   return { ...calculation, ...buildClientPatch(records, clientId) };
 }
 
-function isCostMissing(job: Job, cost: Cost): boolean {
-  return cost.total?.isZero() === true && (cost.omitted.length > 0 || isEmptyJob(job));
-}
-
 /**
  * Derives the money of an order line or production run from its plain fields. It runs on the
  * device with "See money", and on the server without.
@@ -96,7 +92,7 @@ export function freezeMoney(
     soldFromStock ? { ...terms, failurePct: '0' } : terms,
   );
   const { cost, price } = priceJob(input);
-  const dependsOnMissingCost = input.pricing.mode !== 'manual' && isCostMissing(job, cost);
+  const dependsOnMissingCost = input.pricing.mode !== 'manual' && isCostMissing(cost);
   if (!price || dependsOnMissingCost) {
     return { cost: freezeCost(cost), price: null };
   }

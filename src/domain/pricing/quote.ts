@@ -51,6 +51,13 @@ export function isEmptyJob({ materials, machines, labor, extras }: Job): boolean
   return [materials, machines, labor, extras].every(lines => lines.length === 0);
 }
 
+/** True if `cost` is 0 only because inputs are missing, so that no price can be based on it. */
+export function isCostMissing({ total, omitted, working }: Cost): boolean {
+  const isIncomplete =
+    omitted.length > 0 || working.materials.length === 0 || working.machines.length === 0;
+  return isIncomplete && total !== null && total.isZero();
+}
+
 export function buildQuote(
   records: Records,
   calculation: Calculation,
@@ -64,10 +71,7 @@ export function buildQuote(
   if (!canSeeMoney) {
     return { ...quote, price: null, problem: isEmptyJob(job) ? 'emptyJob' : null };
   }
-
-  // A total that is 0 only because inputs are missing is unknown, and so is all that it implies.
-  const isCostMissing = cost.total?.isZero() && listIncompleteLines(gaps).length > 0;
-  if (!isCostMissing) {
+  if (!isCostMissing(cost)) {
     return quote;
   }
   const quoteWithoutCost = { ...quote, cost: { ...cost, total: null } };

@@ -1,8 +1,13 @@
+import { buildCalculationLine } from '@/domain/orders/lines';
 import { blankCalculation, jobOf } from '@/domain/pricing/calculation';
 import { freezeMoney } from '@/domain/pricing/freeze';
 import { buildQuote } from '@/domain/pricing/quote';
 import { create, update } from '@/domain/records/change';
-import { buildCalculation, WORKSHOP_CHANGES } from '../../../../test/support/calculator';
+import {
+  buildCalculation,
+  buildDraftChange,
+  WORKSHOP_CHANGES,
+} from '../../../../test/support/calculator';
 import { buildFees } from '../../../../test/support/pricing';
 import { client, entry, settings, T0 } from '../../../../test/support/records';
 import { openReplica } from '../../../../test/support/store';
@@ -84,6 +89,30 @@ test('a job whose every cost is missing has no price', async () => {
 test('a manual price is not counted as profit while the cost is missing', async () => {
   const calculation = { ...blankCalculation(), pricing: { mode: 'manual', value: '10' } };
   expect(buildQuote(await openRecords([]), calculation, true).price.profit).toBeNull();
+});
+
+describe.each([
+  ['no material', buildMaterial({ qty: null }), undefined],
+  ['a material that was free', {}, '5'],
+])('a job with %s on a printer that costs nothing', (_, fields, expectedTotal) => {
+  const calculation = { ...fields, pricing: { mode: 'targetProfit', value: '5' } };
+  const changes = [
+    settings({ kwhPrice: '0' }),
+    update('machine', 'mk4', { purchaseCost: '0' }),
+    update('entry', 'receipt1', { paid: '0' }),
+    buildDraftChange(calculation),
+  ];
+
+  test(`is quoted at ${expectedTotal}`, async () => {
+    const { price } = await quoteCalculation(calculation, changes);
+    expect(price?.total.toDecimal()).toBe(expectedTotal);
+  });
+
+  test(`is frozen at ${expectedTotal}`, async () => {
+    const records = await openRecords(changes);
+    const line = buildCalculationLine(records, { kind: 'draft', id: 'draft1' });
+    expect(freezeMoney(records, line, null).price?.total).toBe(expectedTotal);
+  });
 });
 
 test('a frozen cost records its omitted lines', async () => {
