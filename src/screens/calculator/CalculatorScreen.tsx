@@ -8,10 +8,10 @@ import type { ScreenProps } from '@/navigation/types';
 
 export default function CalculatorScreen({ route }: ScreenProps<'Calculator'>) {
   const navigation = useNavigation();
-  const { editor, startBlankDraft } = useDraftEditor(route.params);
+  const { editor, switchDraft } = useDraftEditor(route.params);
   const renderHeaderActions = useCallback(
-    () => <HeaderActions onNewCalculation={startBlankDraft} />,
-    [startBlankDraft],
+    () => <HeaderActions onNewCalculation={() => switchDraft()} />,
+    [switchDraft],
   );
 
   useLayoutEffect(() => {
