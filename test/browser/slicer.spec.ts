@@ -11,11 +11,18 @@ import {
   test,
 } from '../support/app';
 import { buildDraftChange, WORKSHOP_CHANGES } from '../support/calculator';
-import { pickFile } from '../support/forms';
+import { fillFields, pickFile } from '../support/forms';
 import { item } from '../support/records';
-import { BINARY_GCODE, PRUSA_GCODE, SL1_FILE, SLICED_3MF_ENTRIES } from '../support/slicerFiles';
+import {
+  BAMBU_PROJECT_ENTRIES,
+  BINARY_GCODE,
+  PRUSA_GCODE,
+  SL1_FILE,
+  SLICED_3MF_ENTRIES,
+} from '../support/slicerFiles';
 
 const importFile = (page, name, content) => pickFile(page, 'Import slicer file', name, content);
+const selectPlate = (page, name) => page.getByRole('radio', { name }).click();
 
 async function dropFile(page, name, text) {
   const dataTransfer = await page.evaluateHandle(
@@ -67,11 +74,35 @@ test('a picked file is imported into the open draft', async ({ page }) => {
 test('only the selected plate of a sliced 3MF is imported', async ({ page }) => {
   await importFile(page, 'set.gcode.3mf', buildZip(SLICED_3MF_ENTRIES));
   await expect(page.getByTestId('import-quantity')).toHaveText('12.5 g');
-  await page.getByRole('radio', { name: 'Plate 2' }).click();
+  await selectPlate(page, 'Plate 2');
   await confirmPreview(page);
 
   await expect(field(page, 'Weight')).toHaveValue('6');
   await expect(field(page, 'Print time')).toHaveValue('20m');
+});
+
+test.describe('a time and a weight typed for one plate', () => {
+  const getFigures = page => page.getByTestId(/^import-(time|quantity)$/);
+
+  test.beforeEach(async ({ page }) => {
+    await importFile(page, 'project.3mf', buildZip(BAMBU_PROJECT_ENTRIES));
+    await selectPlate(page, 'Plate 1');
+    await fillFields(page, { Infill: '100', 'Print time': '2', Weight: '50' });
+  });
+
+  test('do not apply to another plate that is selected in the viewer', async ({ page }) => {
+    await button(page, 'View in 3D').click();
+    await button(page, 'Send to calculator').waitFor();
+    await selectPlate(page, 'Plate 2');
+    await button(page, 'Send to calculator').click();
+    await expect(getFigures(page)).toHaveText(['—', '1.27 g']);
+  });
+
+  test('are restored when that plate is selected again', async ({ page }) => {
+    await selectPlate(page, 'Plate 2');
+    await selectPlate(page, 'Plate 1');
+    await expect(getFigures(page)).toHaveText(['2h', '50 g']);
+  });
 });
 
 test('an unmatched material stays flagged in the calculator', async ({ page }) => {

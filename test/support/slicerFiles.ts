@@ -1,7 +1,12 @@
 import { Buffer } from 'node:buffer';
 import { zlibSync } from 'fflate';
 import { buildGcode, PRUSA_TAIL } from '../../dev/slicerFiles/gcodeFiles';
-import { buildZip } from '../../dev/slicerFiles/meshFiles';
+import {
+  buildMeshObjectXml,
+  buildModelXml,
+  buildZip,
+  createBox,
+} from '../../dev/slicerFiles/meshFiles';
 
 export const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -62,6 +67,35 @@ export const SLICED_3MF_ENTRIES = {
         <filament id="3" type="PETG" color="#161616FF" used_m="0.82" used_g="2.50"/>
       </plate>
     </config>`,
+};
+
+const buildPlateXml = (plateNumber, copyIndex) => `<plate>
+  <metadata key="plater_id" value="${plateNumber}"/>
+  <model_instance>
+    <metadata key="object_id" value="3"/><metadata key="instance_id" value="${copyIndex}"/>
+  </model_instance>
+</plate>`;
+
+/** Unsliced. Plates 1 and 2 each hold a 10 mm cube of PETG with a 50 mm modifier. */
+export const BAMBU_PROJECT_ENTRIES = {
+  '3D/3dmodel.model': buildModelXml(
+    `${buildMeshObjectXml(1, createBox(10))}${buildMeshObjectXml(2, createBox(50))}
+    <object id="3">
+      <components><component objectid="1"/><component objectid="2"/></components>
+    </object>`,
+    '<item objectid="3"/><item objectid="3"/>',
+  ),
+  'Metadata/slice_info.config': '<config><header/></config>',
+  'Metadata/project_settings.config':
+    '{"filament_type": ["PLA", "PETG"], "sparse_infill_density": "25%"}',
+  'Metadata/model_settings.config': `<config>
+    <object id="3">
+      <metadata key="extruder" value="2"/>
+      <part id="1" subtype="normal_part"></part>
+      <part id="2" subtype="modifier_part"></part>
+    </object>
+    ${buildPlateXml(1, 0)}${buildPlateXml(2, 1)}
+  </config>`,
 };
 
 export const SL1_FILE = buildZip({

@@ -61,11 +61,7 @@ export function ImportForm({ file, draftId }: { file: LoadedFile; draftId: strin
         isMesh={isMesh}
         preview={preview}
       />
-      <PlateChooser
-        plates={file.content.plates}
-        plateIndex={file.plateIndex}
-        onChange={form.setPlateIndex}
-      />
+      <PlateChooser file={file} />
       {isMesh && (
         <>
           <MeshWarnings meshes={meshes} />

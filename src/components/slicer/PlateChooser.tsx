@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/common';
-import type { Plate } from '@/domain/slicer/slicerFile';
+import { updateLoadedFile, type LoadedFile } from '@/contexts/modelFile';
 
-interface Props {
-  plates: readonly Plate[];
-  /** Null selects all plates. */
-  plateIndex: number | null;
-  onChange(plateIndex: number | null): void;
-}
-
-export function PlateChooser({ plates, plateIndex, onChange }: Props) {
+/** Selects the loaded file's plate, which the preview and the viewer share. */
+export function PlateChooser({ file }: { file: LoadedFile }) {
   const { t } = useTranslation('slicer');
+  const { plates } = file.content;
   if (plates.length < 2) {
     return null;
   }
@@ -19,16 +14,16 @@ export function PlateChooser({ plates, plateIndex, onChange }: Props) {
       <Chip
         role="radio"
         label={t('plates.all')}
-        selected={plateIndex === null}
-        onPress={() => onChange(null)}
+        selected={file.plateIndex === null}
+        onPress={() => updateLoadedFile({ plateIndex: null })}
       />
       {plates.map((plate, index) => (
         <Chip
           key={index}
           role="radio"
           label={t('plates.one', { number: plate.number })}
-          selected={plateIndex === index}
-          onPress={() => onChange(index)}
+          selected={file.plateIndex === index}
+          onPress={() => updateLoadedFile({ plateIndex: index })}
         />
       ))}
     </ChipRow>

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { updateLoadedFile, type LoadedFile } from '@/contexts/modelFile';
+import type { LoadedFile } from '@/contexts/modelFile';
 import type { Decimal } from '@/domain/numbers/exact';
 import type { Tech } from '@/domain/records/calculationFields';
 import { buildImportPreview, type ImportEdits } from '@/domain/slicer/importPreview';
@@ -8,7 +8,11 @@ import { usePreference } from '@/hooks/usePreference';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { diameterPreference } from './DiameterCard';
 
-const NO_EDITS: ImportEdits = { itemIdsBySlot: {}, quantitiesBySlot: {} };
+type Selections = Pick<ImportEdits, 'printerId' | 'itemIdsBySlot'>;
+type Quantities = ImportEdits['quantitiesBySlot'];
+
+/** A typed amount describes one plate, or the total of all plates. */
+type ByPlate<Value> = Partial<Record<number | 'all', Value>>;
 
 /** The preview of importing `file` into `draftId`, with setters for the user's edits. */
 export function useImportForm(
@@ -18,7 +22,12 @@ export function useImportForm(
   const draft = useRecord('draft', draftId);
   const [diameter] = usePreference(diameterPreference);
   const [tech, setTech] = useState<Tech>(content.tech ?? draft?.tech ?? 'fdm');
-  const [edits, setEdits] = useState(NO_EDITS);
+  const [selections, setSelections] = useState<Selections>({ itemIdsBySlot: {} });
+  const [typedSeconds, setTypedSeconds] = useState<ByPlate<Decimal | null>>({});
+  const [typedQuantities, setTypedQuantities] = useState<ByPlate<Quantities>>({});
+  const plateKey = plateIndex ?? 'all';
+  const seconds = typedSeconds[plateKey];
+  const quantities = typedQuantities[plateKey];
 
   const summary = useMemo(() => selectPlate(content.plates, plateIndex), [content, plateIndex]);
   const preview = useRecords(
@@ -27,42 +36,37 @@ export function useImportForm(
         summary,
         printerName: content.printerName,
         draftId,
-        edits,
+        edits: { ...selections, seconds, quantitiesBySlot: quantities ?? {} },
         tech,
         infillPct: infillPct === null ? null : Number(infillPct),
         assumedDiameterMm: Number(diameter),
       }),
-    [summary, content, draftId, edits, tech, infillPct, diameter],
+    [summary, content, draftId, selections, seconds, quantities, tech, infillPct, diameter],
   );
 
   return {
     summary,
     preview,
-    hasTypedValues: edits.seconds !== undefined || preview.lines.some(line => line.isEdited),
+    hasTypedValues: Object.keys({ ...typedSeconds, ...typedQuantities }).length > 0,
     setTech(selectedTech: Tech) {
       if (selectedTech !== tech) {
         setTech(selectedTech);
-        setEdits({ ...NO_EDITS, seconds: edits.seconds });
-      }
-    },
-    /** Typed amounts describe the previous plate, so only the selections are kept. */
-    setPlateIndex(selectedIndex: number | null) {
-      if (selectedIndex !== plateIndex) {
-        updateLoadedFile({ plateIndex: selectedIndex });
-        setEdits({ ...edits, seconds: undefined, quantitiesBySlot: {} });
+        setSelections({ itemIdsBySlot: {} });
+        setTypedQuantities({});
       }
     },
     setPrinterId(printerId: string) {
-      setEdits({ ...edits, printerId });
-    },
-    setSeconds(seconds: Decimal | null) {
-      setEdits({ ...edits, seconds });
+      setSelections({ ...selections, printerId });
     },
     setItemId(slot: number, itemId: string) {
-      setEdits({ ...edits, itemIdsBySlot: { ...edits.itemIdsBySlot, [slot]: itemId } });
+      const itemIdsBySlot = { ...selections.itemIdsBySlot, [slot]: itemId };
+      setSelections({ ...selections, itemIdsBySlot });
+    },
+    setSeconds(value: Decimal | null) {
+      setTypedSeconds({ ...typedSeconds, [plateKey]: value });
     },
     setQuantity(slot: number, qty: Decimal | null) {
-      setEdits({ ...edits, quantitiesBySlot: { ...edits.quantitiesBySlot, [slot]: qty } });
+      setTypedQuantities({ ...typedQuantities, [plateKey]: { ...quantities, [slot]: qty } });
     },
   };
 }

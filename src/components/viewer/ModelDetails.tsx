@@ -6,7 +6,7 @@ import { Figure } from '@/components/slicer/Figure';
 import { InfillField } from '@/components/slicer/InfillField';
 import { MeshWarnings } from '@/components/slicer/MeshWarnings';
 import { PlateChooser } from '@/components/slicer/PlateChooser';
-import { updateLoadedFile, type LoadedFile } from '@/contexts/modelFile';
+import type { LoadedFile } from '@/contexts/modelFile';
 import { getSize, mergeBounds, sumVolumeMm3 } from '@/domain/mesh/mesh';
 import { sumIfKnown } from '@/domain/numbers/exact';
 import { calculateQuantity, type QuantityOptions } from '@/domain/slicer/quantity';
@@ -64,11 +64,7 @@ export function ModelDetails({ file, summary, onSend }: Props) {
           onPress={pickModelFile}
         />
       </Stack>
-      <PlateChooser
-        plates={file.content.plates}
-        plateIndex={file.plateIndex}
-        onChange={plateIndex => updateLoadedFile({ plateIndex })}
-      />
+      <PlateChooser file={file} />
       <Stack gap="sm">
         {isSinglePlate && (
           <FigureRow label={t('size')} value={t('sizeValue', { x, y, z })} testID="model-size" />

@@ -10,6 +10,7 @@ import {
   createCylinder,
 } from '../../../../dev/slicerFiles/meshFiles';
 import { createMemoryFile } from '../../../../test/support/memoryFile';
+import { BAMBU_PROJECT_ENTRIES } from '../../../../test/support/slicerFiles';
 
 const ROOT_PATH = '3D/3dmodel.model';
 const CUBE = buildMeshObjectXml(1, createBox(10));
@@ -113,46 +114,24 @@ describe('geometry', () => {
 });
 
 describe('a Bambu Studio project', () => {
-  const buildPlateXml = (plateNumber, copyIndex) => `<plate>
-    <metadata key="plater_id" value="${plateNumber}"/>
-    <model_instance>
-      <metadata key="object_id" value="3"/><metadata key="instance_id" value="${copyIndex}"/>
-    </model_instance>
-  </plate>`;
-  const project = {
-    [ROOT_PATH]: buildModelXml(
-      CUBE +
-        buildMeshObjectXml(2, createBox(50)) +
-        buildAssembly(3, '<component objectid="1"/><component objectid="2"/>'),
-      '<item objectid="3"/><item objectid="3"/>',
-    ),
-    'Metadata/slice_info.config': '<config><header/></config>',
-    'Metadata/project_settings.config':
-      '{"filament_type": ["PLA", "PETG"], "sparse_infill_density": "25%"}',
-    'Metadata/model_settings.config': `<config>
-      <object id="3">
-        <metadata key="extruder" value="2"/>
-        <part id="1" subtype="normal_part"></part>
-        <part id="2" subtype="modifier_part"></part>
-      </object>
-      ${buildPlateXml(1, 0)}${buildPlateXml(2, 1)}
-    </config>`,
-  };
-
   test('assigns copies to their plates', async () => {
-    expect((await readZip(project)).plates.map(plate => plate.number)).toEqual([1, 2]);
+    expect((await readZip(BAMBU_PROJECT_ENTRIES)).plates.map(plate => plate.number)).toEqual([
+      1, 2,
+    ]);
   });
 
   test('assigns an object to its filament', async () => {
-    expect((await readZip(project)).plates[0].filaments).toMatchObject([{ slot: 2, type: 'PETG' }]);
+    expect((await readZip(BAMBU_PROJECT_ENTRIES)).plates[0].filaments).toMatchObject([
+      { slot: 2, type: 'PETG' },
+    ]);
   });
 
   test('excludes modifiers', async () => {
-    expect(sumVolumeMm3(await readMeshes(project))).toBeCloseTo(2000);
+    expect(sumVolumeMm3(await readMeshes(BAMBU_PROJECT_ENTRIES))).toBeCloseTo(2000);
   });
 
   test('yields its infill', async () => {
-    expect((await readZip(project)).infillPct).toBe(25);
+    expect((await readZip(BAMBU_PROJECT_ENTRIES)).infillPct).toBe(25);
   });
 });
 
