@@ -67,12 +67,15 @@ export function copyCalculation(
   };
 }
 
+export function truncateName(name: string): string {
+  return name.slice(0, nameSchema.maxLength ?? undefined);
+}
+
 /** Copies `source` within its kind. `name` is truncated to the maximum length. */
 export function duplicateCalculation(source: Source, name: string): Action {
   return context => {
     const target = { kind: source.kind, id: context.newId() };
-    const overrides = { name: name.slice(0, nameSchema.maxLength ?? undefined) };
-    return copyCalculation(source, target, overrides)(context);
+    return copyCalculation(source, target, { name: truncateName(name) })(context);
   };
 }
 

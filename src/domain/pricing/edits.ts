@@ -23,6 +23,11 @@ export function getMaterialUnit(records: Records, line: MaterialLine, tech: Tech
   return records.get('item', line.itemId)?.unit ?? TECH_MATERIALS[tech].unit;
 }
 
+export function buildClearMaterialsPatch(calculation: Calculation): CalculationPatch {
+  const lines = keyedEntries(calculation, 'material');
+  return Object.fromEntries(lines.map(([lineKey]) => [`material:${lineKey}`, null]));
+}
+
 /** Replaces every material line, so that a quantity in grams is never read as millilitres. */
 export function buildTechPatch(
   records: Records,
@@ -31,24 +36,21 @@ export function buildTechPatch(
   newLineKey: string,
 ): CalculationPatch {
   const { printerId, itemId } = findDefaultSelection(records, tech);
-  const patch: CalculationPatch = { tech, printerId };
-  for (const [lineKey] of keyedEntries(calculation, 'material')) {
-    patch[`material:${lineKey}`] = null;
-  }
-  patch[`material:${newLineKey}`] = { itemId, qty: null };
-  return patch;
+  return {
+    ...buildClearMaterialsPatch(calculation),
+    ...buildFieldPatch(`material:${newLineKey}`, { itemId, qty: null }),
+    tech,
+    printerId,
+  };
 }
 
 /** Restores the technology, the printer and the material lines of `previous`. */
 export function buildTechUndoPatch(current: Calculation, previous: Calculation): CalculationPatch {
-  const patch: CalculationPatch = { tech: previous.tech, printerId: previous.printerId };
-  for (const [lineKey] of keyedEntries(current, 'material')) {
-    patch[`material:${lineKey}`] = null;
-  }
+  const patch = buildClearMaterialsPatch(current);
   for (const [lineKey, line] of keyedEntries(previous, 'material')) {
     patch[`material:${lineKey}`] = line;
   }
-  return patch;
+  return { ...patch, tech: previous.tech, printerId: previous.printerId };
 }
 
 /** Returns `line` with `itemId` as its item. The quantity is cleared if the unit changes. */

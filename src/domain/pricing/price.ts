@@ -78,3 +78,12 @@ export function calculatePrice(listUnitPrice: Exact, cost: Exact | null, terms: 
   const profit = cost === null ? null : total.minus(tax).minus(fees).minus(cost);
   return { listUnitPrice, unitPrice, subtotal, tax, fees, total, profit };
 }
+
+/** Applies the tax and fees of `terms` to `unitPrice`, ignoring `terms.discountPct`. */
+export function calculateUndiscountedPrice(
+  unitPrice: Exact,
+  cost: Exact | null,
+  terms: SaleTerms,
+): Price {
+  return calculatePrice(unitPrice, cost, { ...terms, discountPct: 0 });
+}

@@ -1,6 +1,6 @@
 import { exact, ONE, percent, ZERO, type Exact } from '../numbers/exact';
 import { RULES } from '../numbers/rules';
-import { fixedFees, keptShare, calculatePrice, type SaleTerms } from './price';
+import { fixedFees, keptShare, calculateUndiscountedPrice, type SaleTerms } from './price';
 import type { PriceInput } from './priceJob';
 
 // The tax and the two percent fees are each rounded by at most half a minor unit.
@@ -29,7 +29,6 @@ function findMinimumUnitPrice(
   terms: SaleTerms,
   minorUnit: Exact,
 ): Exact {
-  const undiscountedTerms = { ...terms, discountPct: 0 };
   const netRevenue = cost.plus(profit).plus(fixedFees(terms));
   const netPerUnitPrice = keptShare(terms).times(terms.quantity);
   const maxError = minorUnit.times(MAX_ROUNDING_ERROR_UNITS);
@@ -37,7 +36,7 @@ function findMinimumUnitPrice(
   const upperBound = roundUp(netRevenue.plus(maxError).over(netPerUnitPrice), minorUnit);
   for (let step = 0; step < MAX_SEARCH_STEPS; step += 1) {
     const unitPrice = lowerBound.plus(minorUnit.times(step));
-    const actualProfit = calculatePrice(unitPrice, cost, undiscountedTerms).profit;
+    const actualProfit = calculateUndiscountedPrice(unitPrice, cost, terms).profit;
     if (actualProfit && actualProfit.compare(profit) >= 0) {
       return unitPrice;
     }

@@ -1,5 +1,5 @@
 import { exact, percent, ZERO, type Exact } from '../numbers/exact';
-import { calculatePrice, type Price, type SaleTerms } from './price';
+import { calculateUndiscountedPrice, type Price, type SaleTerms } from './price';
 import { findMinimumListPrice } from './profit';
 
 const DEFAULT_MIN_PCT = 50;
@@ -25,8 +25,7 @@ export function calculateWhatIfRange(
   terms: SaleTerms,
 ): WhatIfRange {
   const currentPct = exact(100).minus(terms.discountPct).toNumber();
-  const undiscountedTerms = { ...terms, discountPct: 0 };
-  const breakEvenUnitPrice = findMinimumListPrice(ZERO, cost, undiscountedTerms);
+  const breakEvenUnitPrice = findMinimumListPrice(ZERO, cost, { ...terms, discountPct: 0 });
   const breakEvenPct = breakEvenUnitPrice?.times(100).over(listUnitPrice).toNumber() ?? Infinity;
   const lowestPct = Math.min(DEFAULT_MIN_PCT, currentPct, breakEvenPct - BREAK_EVEN_PADDING_PCT);
   const highestPct = Math.max(DEFAULT_MAX_PCT, breakEvenPct + BREAK_EVEN_PADDING_PCT);
@@ -35,7 +34,7 @@ export function calculateWhatIfRange(
     maxPct: Math.min(LIMIT_PCT, Math.ceil(highestPct)),
     currentPct,
     breakEvenPrice: breakEvenUnitPrice
-      ? calculatePrice(breakEvenUnitPrice, cost, undiscountedTerms)
+      ? calculateUndiscountedPrice(breakEvenUnitPrice, cost, terms)
       : null,
     breakEvenPct: breakEvenPct <= LIMIT_PCT ? breakEvenPct : null,
   };
@@ -49,5 +48,5 @@ export function calculateWhatIfPrice(
   terms: SaleTerms,
 ): Price {
   const unitPrice = listUnitPrice.times(percent(pricePct)).round(terms.places);
-  return calculatePrice(unitPrice, cost, { ...terms, discountPct: 0 });
+  return calculateUndiscountedPrice(unitPrice, cost, terms);
 }

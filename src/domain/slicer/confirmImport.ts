@@ -1,14 +1,13 @@
-import type { Calculation } from '../pricing/calculation';
-import { createDraft } from '../pricing/drafts';
-import { update, upsert, type Action } from '../records/change';
-import { keyedEntries } from '../records/keyedEntries';
+import type { MaterialLine } from '../pricing/defaults';
+import { saveDraft, truncateName } from '../pricing/drafts';
+import { buildClearMaterialsPatch, type CalculationPatch } from '../pricing/edits';
+import { upsert, type Action } from '../records/change';
 import type { ImportLine, ImportPreview } from './importPreview';
 
 const FILE_EXTENSIONS = /(\.(b?gcode|gco|gx?|3mf|stl|sl1s?|ufp))+$/i;
-const MAX_NAME_LENGTH = 200;
 
-function buildMaterialLine({ filament, itemId, qty, isEstimate }: ImportLine) {
-  const line: NonNullable<Calculation[`material:${string}`]> = { itemId, qty };
+function buildMaterialLine({ filament, itemId, qty, isEstimate }: ImportLine): MaterialLine {
+  const line: MaterialLine = { itemId, qty };
   const materialName = filament.profileName ?? filament.type;
   if (isEstimate) {
     line.estimated = true;
@@ -27,9 +26,10 @@ export function confirmImport(draftId: string, fileName: string, preview: Import
   return context => {
     const { tech, printerId, seconds, lines, newMatches } = preview;
     const draft = context.records.get('draft', draftId);
-    const fields: Partial<Calculation> = { tech, printerId, seconds };
+    const clearedLines = draft ? buildClearMaterialsPatch(draft) : {};
+    const fields: CalculationPatch = { ...clearedLines, tech, printerId, seconds };
     if (!draft?.name) {
-      fields.name = fileName.slice(0, MAX_NAME_LENGTH).replace(FILE_EXTENSIONS, '');
+      fields.name = truncateName(fileName).replace(FILE_EXTENSIONS, '');
     }
     for (const line of lines) {
       fields[`material:${context.newId()}`] = buildMaterialLine(line);
@@ -37,13 +37,6 @@ export function confirmImport(draftId: string, fileName: string, preview: Import
     const matchChanges = Array.from(newMatches).flatMap(([matchId, targetId]) =>
       upsert('match', matchId, { targetId }),
     );
-    if (!draft) {
-      return [...createDraft(draftId, fields)(context), ...matchChanges];
-    }
-
-    for (const [key] of keyedEntries(draft, 'material')) {
-      fields[`material:${key}`] = null;
-    }
-    return [update('draft', draftId, fields), ...matchChanges];
+    return [...saveDraft(draftId, fields)(context), ...matchChanges];
   };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sum, ZERO } from '@/domain/numbers/exact';
+import { sum } from '@/domain/numbers/exact';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, usePalette } from '@/theme';
 import { getLineColor, type BreakdownLine } from './breakdownLines';
@@ -10,14 +10,16 @@ export function BreakdownBar({ lines }: { lines: readonly BreakdownLine[] }) {
   const { t } = useTranslation('calculator');
   const format = useFormat();
   const palette = usePalette();
-  const positiveLines = lines.filter(line => line.amount?.isPositive());
+  const positiveLines = lines.flatMap(({ name, amount }) =>
+    amount?.isPositive() ? { name, amount } : [],
+  );
   if (positiveLines.length === 0) {
     return null;
   }
-  const total = sum(positiveLines.map(line => line.amount ?? ZERO));
+  const total = sum(positiveLines.map(line => line.amount));
   const segments = positiveLines.map(({ name, amount }) => ({
     name,
-    pct: (amount ?? ZERO).times(100).over(total),
+    pct: amount.times(100).over(total),
   }));
   const label = segments
     .map(({ name, pct }) => `${t(`lines.${name}`)} ${format.percent(pct, 0)}`)

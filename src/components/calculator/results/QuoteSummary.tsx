@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common';
 import { calculatePrintSeconds } from '@/domain/pricing/metrics';
-import { calculatePrice } from '@/domain/pricing/price';
+import { calculateUndiscountedPrice } from '@/domain/pricing/price';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { useCalculator } from '../calculatorContext';
@@ -46,7 +46,7 @@ export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
     );
   }
 
-  const listTotal = calculatePrice(price.listUnitPrice, null, { ...input, discountPct: 0 }).total;
+  const listTotal = calculateUndiscountedPrice(price.listUnitPrice, null, input).total;
   return (
     <View>
       <View style={styles.line}>
