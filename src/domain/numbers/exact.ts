@@ -2,86 +2,86 @@
 export type Decimal = string;
 export type Numeric = Exact | Decimal | number;
 
-const powers = [1n];
+const powersOfTen = [1n];
 
-function tenTo(places: number): bigint {
-  return (powers[places] ??= tenTo(places - 1) * 10n);
+function getPowerOfTen(exponent: number): bigint {
+  return (powersOfTen[exponent] ??= getPowerOfTen(exponent - 1) * 10n);
 }
 
 /** A fraction of two integers, so that nothing is lost before it is rounded. */
 export class Exact {
-  /** `bottom` is always positive. */
+  /** `denominator` is always positive. */
   constructor(
-    readonly top: bigint,
-    readonly bottom: bigint,
+    readonly numerator: bigint,
+    readonly denominator: bigint,
   ) {}
 
   plus(other: Numeric): Exact {
-    const { top, bottom } = exact(other);
-    return this.add(top, bottom);
+    const { numerator, denominator } = exact(other);
+    return this.add(numerator, denominator);
   }
 
   minus(other: Numeric): Exact {
-    const { top, bottom } = exact(other);
-    return this.add(-top, bottom);
+    const { numerator, denominator } = exact(other);
+    return this.add(-numerator, denominator);
   }
 
   times(other: Numeric): Exact {
-    const { top, bottom } = exact(other);
-    return new Exact(this.top * top, this.bottom * bottom);
+    const { numerator, denominator } = exact(other);
+    return new Exact(this.numerator * numerator, this.denominator * denominator);
   }
 
   over(other: Numeric): Exact {
-    const { top, bottom } = exact(other);
-    if (top === 0n) {
+    const { numerator, denominator } = exact(other);
+    if (numerator === 0n) {
       throw new RangeError('Division by zero');
     }
-    return top > 0n
-      ? new Exact(this.top * bottom, this.bottom * top)
-      : new Exact(-this.top * bottom, this.bottom * -top);
+    return numerator > 0n
+      ? new Exact(this.numerator * denominator, this.denominator * numerator)
+      : new Exact(-this.numerator * denominator, this.denominator * -numerator);
   }
 
   /** Halves round away from zero. */
   round(places: number): Exact {
-    const scale = tenTo(places);
-    if (this.bottom === scale) {
+    const scale = getPowerOfTen(places);
+    if (this.denominator === scale) {
       return this;
     }
-    const half = this.top < 0n ? -this.bottom : this.bottom;
-    return new Exact((this.top * scale * 2n + half) / (this.bottom * 2n), scale);
+    const half = this.numerator < 0n ? -this.denominator : this.denominator;
+    return new Exact((this.numerator * scale * 2n + half) / (this.denominator * 2n), scale);
   }
 
   ceil(): Exact {
-    const whole = this.top / this.bottom;
-    return new Exact(whole * this.bottom < this.top ? whole + 1n : whole, 1n);
+    const quotient = this.numerator / this.denominator;
+    return new Exact(quotient * this.denominator < this.numerator ? quotient + 1n : quotient, 1n);
   }
 
   compare(other: Numeric): number {
-    const { top, bottom } = exact(other);
-    const same = bottom === this.bottom;
-    const left = same ? this.top : this.top * bottom;
-    const right = same ? top : top * this.bottom;
+    const { numerator, denominator } = exact(other);
+    const hasSameDenominator = denominator === this.denominator;
+    const left = hasSameDenominator ? this.numerator : this.numerator * denominator;
+    const right = hasSameDenominator ? numerator : numerator * this.denominator;
     return left === right ? 0 : left < right ? -1 : 1;
   }
 
   isZero(): boolean {
-    return this.top === 0n;
+    return this.numerator === 0n;
   }
 
   isPositive(): boolean {
-    return this.top > 0n;
+    return this.numerator > 0n;
   }
 
   isNegative(): boolean {
-    return this.top < 0n;
+    return this.numerator < 0n;
   }
 
   toFixed(places: number): string {
-    const { top } = this.round(places);
-    const digits = String(top < 0n ? -top : top).padStart(places + 1, '0');
-    const point = digits.length - places;
-    const fraction = places > 0 ? `.${digits.slice(point)}` : '';
-    return `${top < 0n ? '-' : ''}${digits.slice(0, point)}${fraction}`;
+    const { numerator } = this.round(places);
+    const digits = String(numerator < 0n ? -numerator : numerator).padStart(places + 1, '0');
+    const pointIndex = digits.length - places;
+    const fraction = places > 0 ? `.${digits.slice(pointIndex)}` : '';
+    return `${numerator < 0n ? '-' : ''}${digits.slice(0, pointIndex)}${fraction}`;
   }
 
   /** The stored form: at most `places` decimals, with no trailing zeros. */
@@ -95,28 +95,34 @@ export class Exact {
     return Number(this.toFixed(12));
   }
 
-  private add(top: bigint, bottom: bigint): Exact {
-    if (bottom === this.bottom) {
-      return new Exact(this.top + top, bottom);
+  private add(numerator: bigint, denominator: bigint): Exact {
+    if (denominator === this.denominator) {
+      return new Exact(this.numerator + numerator, denominator);
     }
     // Decimals share a denominator, which keeps long sums small.
-    if (this.bottom % bottom === 0n) {
-      return new Exact(this.top + top * (this.bottom / bottom), this.bottom);
+    if (this.denominator % denominator === 0n) {
+      return new Exact(
+        this.numerator + numerator * (this.denominator / denominator),
+        this.denominator,
+      );
     }
-    if (bottom % this.bottom === 0n) {
-      return new Exact(this.top * (bottom / this.bottom) + top, bottom);
+    if (denominator % this.denominator === 0n) {
+      return new Exact(this.numerator * (denominator / this.denominator) + numerator, denominator);
     }
-    return new Exact(this.top * bottom + top * this.bottom, this.bottom * bottom);
+    return new Exact(
+      this.numerator * denominator + numerator * this.denominator,
+      this.denominator * denominator,
+    );
   }
 }
 
-function fromDecimal(text: Decimal): Exact {
-  const point = text.indexOf('.');
-  return point < 0
+function parseDecimal(text: Decimal): Exact {
+  const pointIndex = text.indexOf('.');
+  return pointIndex < 0
     ? new Exact(BigInt(text), 1n)
     : new Exact(
-        BigInt(text.slice(0, point) + text.slice(point + 1)),
-        tenTo(text.length - point - 1),
+        BigInt(text.slice(0, pointIndex) + text.slice(pointIndex + 1)),
+        getPowerOfTen(text.length - pointIndex - 1),
       );
 }
 
@@ -126,14 +132,14 @@ export function exact(value: Numeric): Exact {
     return value;
   }
   if (typeof value === 'string') {
-    return fromDecimal(value);
+    return parseDecimal(value);
   }
   if (Number.isInteger(value)) {
     return new Exact(BigInt(value), 1n);
   }
-  const [digits = '', shift = '0'] = String(value).split('e-');
-  const { top, bottom } = fromDecimal(digits);
-  return new Exact(top, bottom * tenTo(Number(shift)));
+  const [digits = '', exponent = '0'] = String(value).split('e-');
+  const { numerator, denominator } = parseDecimal(digits);
+  return new Exact(numerator, denominator * getPowerOfTen(Number(exponent)));
 }
 
 export const ZERO = exact(0);
@@ -157,7 +163,7 @@ export function sum(values: readonly Numeric[]): Exact {
   return values.reduce<Exact>((total, value) => total.plus(value), ZERO);
 }
 
-/** One unknown part makes the whole sum unknown. */
+/** Returns null if any of `values` is null or undefined. */
 export function sumIfKnown(values: readonly (Numeric | null | undefined)[]): Exact | null {
   return values.every(value => value != null) ? sum(values) : null;
 }

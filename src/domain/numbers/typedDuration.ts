@@ -8,31 +8,31 @@ const UNITS = [
   { seconds: 60, names: /^(m|mins?|minutes?|м|мин)$/ },
   { seconds: 1, names: /^(s|secs?|seconds?|с|сек)$/ },
 ];
-const HOURS = 1;
+const HOURS_INDEX = 1;
 
-function fromClock(text: string): Exact | null {
+function parseClockFormat(text: string): Exact | null {
   const [, hours, minutes = '0', seconds = '0'] =
     /^(\d+):([0-5]?\d)?(?::([0-5]?\d))?(?: ?h)?$/.exec(text) ?? [];
   return hours ? exact(hours).times(60).plus(minutes).times(60).plus(seconds) : null;
 }
 
 /** A bare number is hours, or the next smaller unit after another, as in "1h 30". */
-function fromUnits(text: string, mark: DecimalMark): Exact | null {
+function parseUnitFormat(text: string, mark: DecimalMark): Exact | null {
   const parts: Exact[] = [];
-  let previous = -1;
-  let rest = text;
-  while (rest) {
-    const [whole, digits = '', name] = /^([.,]?\d[\d.,]*) ?([a-zа-я]*)[., ]*/.exec(rest) ?? [];
-    const implied = previous < 0 ? HOURS : previous + 1;
-    const index = name ? UNITS.findIndex(unit => unit.names.test(name)) : implied;
+  let previousIndex = -1;
+  let remainder = text;
+  while (remainder) {
+    const [match, digits = '', name] = /^([.,]?\d[\d.,]*) ?([a-zа-я]*)[., ]*/.exec(remainder) ?? [];
+    const impliedIndex = previousIndex < 0 ? HOURS_INDEX : previousIndex + 1;
+    const index = name ? UNITS.findIndex(unit => unit.names.test(name)) : impliedIndex;
     const unit = UNITS[index];
     const amount = readNumber(digits, mark, RULES.money);
-    rest = rest.slice(whole?.length);
-    if (!whole || !unit || index <= previous || 'fault' in amount || (!name && rest)) {
+    remainder = remainder.slice(match?.length);
+    if (!match || !unit || index <= previousIndex || 'fault' in amount || (!name && remainder)) {
       return null;
     }
     parts.push(exact(amount.value ?? 0).times(unit.seconds));
-    previous = index;
+    previousIndex = index;
   }
   return sum(parts);
 }
@@ -46,7 +46,7 @@ export function readDuration(typed: string, mark: DecimalMark): Reading {
   if (/^[-−–]/.test(text)) {
     return { fault: 'negative' };
   }
-  const seconds = text.includes(':') ? fromClock(text) : fromUnits(text, mark);
+  const seconds = text.includes(':') ? parseClockFormat(text) : parseUnitFormat(text, mark);
   if (!seconds) {
     return { fault: 'notTime' };
   }

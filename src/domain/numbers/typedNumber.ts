@@ -29,87 +29,89 @@ const UNIT_FACTORS: Partial<Record<Measure, Map<string, number>>> = {
   ]),
 };
 
-const HARMLESS_UNITS: Partial<Record<Measure, RegExp>> = {
+const IGNORED_UNITS: Partial<Record<Measure, RegExp>> = {
   pcs: /^(pcs?|pieces?|x|×|шт)$/,
   money: /^([a-z]{0,3}[$€£¥₽₴₹₩₺₪₫฿₸₱₦]|[a-z]{3}|zł|kč|kr|ft|fr|р|руб|грн)$/,
   percent: /^%$/,
   plain: /^(w|h|hours?|mm|g\/cm³)$/,
 };
 
-function unitFactor(unit: string, measure: Measure): number | undefined {
+function getUnitFactor(unit: string, measure: Measure): number | undefined {
   const name = unit.toLowerCase();
-  return name === '' || HARMLESS_UNITS[measure]?.test(name) ? 1 : UNIT_FACTORS[measure]?.get(name);
+  return name === '' || IGNORED_UNITS[measure]?.test(name) ? 1 : UNIT_FACTORS[measure]?.get(name);
 }
 
-/**
- * The decimal mark that these digits prove, or null where they have no mark or
- * could be read either way, as "1,234" can.
- */
+/** Returns the decimal mark of `digits`, or null if it has no mark or is ambiguous, as "1,234" is. */
 export function provenMark(digits: string): DecimalMark | null {
   const marks = digits.match(/[.,]/g) ?? [];
-  const last = marks[marks.length - 1] as DecimalMark | undefined;
-  if (!last || /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) {
+  const lastMark = marks[marks.length - 1] as DecimalMark | undefined;
+  if (!lastMark || /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) {
     return null;
   }
-  const repeated = marks.length > 1 && marks.every(mark => mark === last);
-  return repeated === (last === '.') ? ',' : '.';
+  const isGroupSeparator = marks.length > 1 && marks.every(mark => mark === lastMark);
+  if (isGroupSeparator) {
+    return lastMark === '.' ? ',' : '.';
+  }
+  return lastMark;
 }
 
 // Thousands, or the lakh and crore groups of India.
-const GROUPED = /^[1-9]\d{0,2}([ '.,])(\d{2,3}\1)*\d{3}$/;
+const GROUPED_DIGITS = /^[1-9]\d{0,2}([ '.,])(\d{2,3}\1)*\d{3}$/;
 
-function toDecimal(digits: string, fallback: DecimalMark): Decimal | null {
-  const [whole = '', fraction = '', extra] = digits.split(provenMark(digits) ?? fallback);
-  const valid =
-    extra === undefined && /^\d*$/.test(fraction) && (/^\d*$/.test(whole) || GROUPED.test(whole));
-  return valid ? `0${whole.replace(/\D/g, '')}.${fraction}0` : null;
+function parseDigits(digits: string, fallbackMark: DecimalMark): Decimal | null {
+  const [integer = '', fraction = '', extra] = digits.split(provenMark(digits) ?? fallbackMark);
+  const isValid =
+    extra === undefined &&
+    /^\d*$/.test(fraction) &&
+    (/^\d*$/.test(integer) || GROUPED_DIGITS.test(integer));
+  return isValid ? `0${integer.replace(/\D/g, '')}.${fraction}0` : null;
 }
 
-const MAX_TEXT = 40;
+const MAX_TEXT_LENGTH = 40;
 
 /** Splits "€ 1 234,50" or "12,5 g" into digits and the unit beside them. */
 export function splitNumber(
   text: string,
 ): { digits: string; unit: string; negative: boolean } | null {
-  const tidy = text.trim().replace(/\s+/g, ' ').replace(/’/g, "'");
+  const normalized = text.trim().replace(/\s+/g, ' ').replace(/’/g, "'");
   const parts =
-    tidy.length <= MAX_TEXT &&
-    /^([^\d.,]*)([.,]?\d(?:[\d.,' ]*\d)?)[.,]?(?: ?([^\d.,]+)\.?)?$/.exec(tidy);
+    normalized.length <= MAX_TEXT_LENGTH &&
+    /^([^\d.,]*)([.,]?\d(?:[\d.,' ]*\d)?)[.,]?(?: ?([^\d.,]+)\.?)?$/.exec(normalized);
   if (!parts) {
     return null;
   }
-  const [, before = '', digits = '', after = ''] = parts;
+  const [, prefix = '', digits = '', suffix = ''] = parts;
   return {
     digits,
     // "12,-" is how a round price is written in much of Europe.
-    unit: (before + after).replace(/[-−–+ ]/g, ''),
-    negative: /[-−–]/.test(before),
+    unit: (prefix + suffix).replace(/[-−–+ ]/g, ''),
+    negative: /[-−–]/.test(prefix),
   };
 }
 
-/** Reads a number as people type it. `mark` settles only what is ambiguous. */
+/** Parses `text` and validates it against `rule`. `mark` applies only if `text` is ambiguous. */
 export function readNumber(text: string, mark: DecimalMark, rule: NumberRule): Reading {
   if (text.trim() === '') {
     return { value: null };
   }
   const parts = splitNumber(text);
-  const decimal = parts && toDecimal(parts.digits, mark);
+  const decimal = parts && parseDigits(parts.digits, mark);
   if (!parts || !decimal) {
     return { fault: /^\d+$/.test(text) ? 'tooLarge' : 'notNumber' };
   }
-  const factor = unitFactor(parts.unit, rule.measure);
+  const factor = getUnitFactor(parts.unit, rule.measure);
   if (factor === undefined) {
     return { fault: /^e$/i.test(parts.unit) ? 'notNumber' : 'otherUnit' };
   }
-  const typed = exact(decimal).times(factor);
-  const value = typed.round(rule.places);
-  if (parts.negative && !typed.isZero()) {
+  const unrounded = exact(decimal).times(factor);
+  const value = unrounded.round(rule.places);
+  if (parts.negative && !unrounded.isZero()) {
     return { fault: 'negative' };
   }
   if (value.compare(rule.max) > 0) {
     return { fault: 'tooLarge' };
   }
-  if (rule.places === 0 && value.compare(typed) !== 0) {
+  if (rule.places === 0 && value.compare(unrounded) !== 0) {
     return { fault: 'notWhole' };
   }
   if (rule.positive && value.isZero()) {

@@ -21,7 +21,7 @@ export function blankCalculation(tech: Tech = 'fdm'): Calculation {
   };
 }
 
-function stockLine(records: Records, itemId: string | null, qty: string | null) {
+function buildStockLine(records: Records, itemId: string | null, qty: string | null) {
   const item = records.get('item', itemId);
   return item && qty !== null ? { itemId: item.id, name: item.name, unit: item.unit, qty } : null;
 }
@@ -39,7 +39,7 @@ export function jobOf(records: Records, calculation: Calculation): Job {
     piecesPerPlate,
     fullPlates,
     materials: keyedEntries(calculation, 'material').flatMap(
-      ([, line]) => stockLine(records, line.itemId, line.qty) ?? [],
+      ([, line]) => buildStockLine(records, line.itemId, line.qty) ?? [],
     ),
     machines: machineLines.flatMap(({ machineId, seconds }) => {
       const machine = records.get('machine', machineId);
@@ -57,7 +57,7 @@ export function jobOf(records: Records, calculation: Calculation): Job {
       key,
       kind: line.kind,
       per: line.per,
-      stock: stockLine(records, line.itemId, line.qty ?? '0'),
+      stock: buildStockLine(records, line.itemId, line.qty ?? '0'),
     })),
   };
 }

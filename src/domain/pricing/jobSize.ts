@@ -3,17 +3,19 @@ import type { Job, Per } from '../records/calculationFields';
 
 export type JobSize = Pick<Job, 'quantity' | 'piecesPerPlate' | 'fullPlates'>;
 
-export function platesOf(size: JobSize): number {
+export function countPlates(size: JobSize): number {
   return Math.ceil(size.quantity / size.piecesPerPlate);
 }
 
 /** How many times one plate's weight and hours count. */
 export function runsOf(size: JobSize): Exact {
-  return size.fullPlates ? exact(platesOf(size)) : exact(size.quantity).over(size.piecesPerPlate);
+  return size.fullPlates
+    ? exact(countPlates(size))
+    : exact(size.quantity).over(size.piecesPerPlate);
 }
 
 export function countOf(size: JobSize, per: Per): number {
-  return { piece: size.quantity, plate: platesOf(size), order: 1 }[per];
+  return { piece: size.quantity, plate: countPlates(size), order: 1 }[per];
 }
 
 /** How much of each material the whole job takes, by item id. */

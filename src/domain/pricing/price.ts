@@ -20,7 +20,7 @@ export interface Price {
   profit: Exact | null;
 }
 
-export function fixedFees({ fees, quantity, places }: SaleTerms): Exact {
+export function calculateFixedFees({ fees, quantity, places }: SaleTerms): Exact {
   return exact(fees.feePerPiece).times(quantity).plus(fees.feePerOrder).round(places);
 }
 
@@ -28,8 +28,8 @@ export function calculatePercentFee(total: Exact, feePct: Numeric, decimalPlaces
   return total.times(percent(feePct)).round(decimalPlaces);
 }
 
-/** The share of the subtotal that is left after percent fees and tax. */
-export function keptShare({ fees, tax }: SaleTerms): Exact {
+/** Returns the fraction of the subtotal that remains after the percent fees and the tax. */
+export function calculateNetFraction({ fees, tax }: SaleTerms): Exact {
   const fee = percent(exact(fees.marketplacePct).plus(fees.acquiringPct));
   const rate = percent(tax.pct);
   switch (tax.kind) {
@@ -42,8 +42,8 @@ export function keptShare({ fees, tax }: SaleTerms): Exact {
   }
 }
 
-/** Null where the mode needs a value or a cost that is not there. */
-export function listUnitPriceFor(
+/** Returns null if `value` is null, or if `mode` requires `cost` and it is null. */
+export function calculateListUnitPrice(
   { mode, value }: Pricing,
   cost: Exact | null,
   terms: SaleTerms,
@@ -54,11 +54,11 @@ export function listUnitPriceFor(
   if (mode === 'manual') {
     return exact(value).round(terms.places);
   }
-  const wholeJob =
+  const listSubtotal =
     mode === 'markup'
       ? cost?.times(ONE.plus(percent(value)))
-      : cost?.plus(value).plus(fixedFees(terms)).over(keptShare(terms));
-  return wholeJob?.over(terms.quantity).round(terms.places) ?? null;
+      : cost?.plus(value).plus(calculateFixedFees(terms)).over(calculateNetFraction(terms));
+  return listSubtotal?.over(terms.quantity).round(terms.places) ?? null;
 }
 
 /** Applies the discount, tax and fees of `terms` to `listUnitPrice`. */
@@ -73,7 +73,7 @@ export function calculatePrice(listUnitPrice: Exact, cost: Exact | null, terms: 
   const fees = sum([
     calculatePercentFee(total, terms.fees.marketplacePct, decimalPlaces),
     calculatePercentFee(total, terms.fees.acquiringPct, decimalPlaces),
-    fixedFees(terms),
+    calculateFixedFees(terms),
   ]);
   const profit = cost === null ? null : total.minus(tax).minus(fees).minus(cost);
   return { listUnitPrice, unitPrice, subtotal, tax, fees, total, profit };

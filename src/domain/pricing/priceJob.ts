@@ -1,6 +1,12 @@
 import type { Pricing } from '../records/calculationFields';
 import { calculateCost, type Cost, type CostInput } from './cost';
-import { keptShare, listUnitPriceFor, calculatePrice, type Price, type SaleTerms } from './price';
+import {
+  calculateNetFraction,
+  calculateListUnitPrice,
+  calculatePrice,
+  type Price,
+  type SaleTerms,
+} from './price';
 
 export interface PriceInput extends CostInput, SaleTerms {
   pricing: Pricing;
@@ -16,13 +22,13 @@ type PricedJob = { cost: Cost } & (
 /** The one function that prices a job, for every screen, document and the server. */
 export function priceJob(input: PriceInput): PricedJob {
   const cost = calculateCost(input);
-  if (!keptShare(input).isPositive()) {
+  if (!calculateNetFraction(input).isPositive()) {
     return { cost, price: null, problem: 'nothingKept' };
   }
-  const list = listUnitPriceFor(input.pricing, cost.total, input);
-  if (!list) {
+  const listUnitPrice = calculateListUnitPrice(input.pricing, cost.total, input);
+  if (!listUnitPrice) {
     const problem = input.pricing.value === null ? 'noValue' : 'unknownCost';
     return { cost, price: null, problem };
   }
-  return { cost, price: calculatePrice(list, cost.total, input), problem: null };
+  return { cost, price: calculatePrice(listUnitPrice, cost.total, input), problem: null };
 }

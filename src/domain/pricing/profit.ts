@@ -1,11 +1,16 @@
 import { exact, ONE, percent, ZERO, type Exact } from '../numbers/exact';
 import { RULES } from '../numbers/rules';
-import { fixedFees, keptShare, calculateUndiscountedPrice, type SaleTerms } from './price';
+import {
+  calculateFixedFees,
+  calculateNetFraction,
+  calculateUndiscountedPrice,
+  type SaleTerms,
+} from './price';
 import type { PriceInput } from './priceJob';
 
 // The tax and the two percent fees are each rounded by at most half a minor unit.
 const MAX_ROUNDING_ERROR_UNITS = exact('1.5');
-// The search takes at most 3 / kept steps, so this is exact while kept is 0.1% or more.
+// The search takes at most 3 / net fraction steps, so it is exact for a fraction of 0.1% or more.
 const MAX_SEARCH_STEPS = 3001;
 
 /** Returns the profit that the pricing mode asks for, or null in manual mode. */
@@ -29,8 +34,8 @@ function findMinimumUnitPrice(
   terms: SaleTerms,
   minorUnit: Exact,
 ): Exact {
-  const netRevenue = cost.plus(profit).plus(fixedFees(terms));
-  const netPerUnitPrice = keptShare(terms).times(terms.quantity);
+  const netRevenue = cost.plus(profit).plus(calculateFixedFees(terms));
+  const netPerUnitPrice = calculateNetFraction(terms).times(terms.quantity);
   const maxError = minorUnit.times(MAX_ROUNDING_ERROR_UNITS);
   const lowerBound = roundUp(netRevenue.minus(maxError).over(netPerUnitPrice), minorUnit);
   const upperBound = roundUp(netRevenue.plus(maxError).over(netPerUnitPrice), minorUnit);
@@ -50,7 +55,7 @@ function findMinimumUnitPrice(
  */
 export function findMinimumListPrice(profit: Exact, cost: Exact, terms: SaleTerms): Exact | null {
   const paidFraction = ONE.minus(percent(terms.discountPct));
-  if (!paidFraction.isPositive() || !keptShare(terms).isPositive()) {
+  if (!paidFraction.isPositive() || !calculateNetFraction(terms).isPositive()) {
     return null;
   }
   const minorUnit = ONE.over(10 ** terms.places);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/common';
 import { exact, sum, type Decimal } from '@/domain/numbers/exact';
 import { RULES } from '@/domain/numbers/rules';
-import { fixedFees } from '@/domain/pricing/price';
+import { calculateFixedFees } from '@/domain/pricing/price';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
 import { useCalculator } from '../calculatorContext';
@@ -23,7 +23,7 @@ export function FeesFold() {
   const isNothingKept = quote.problem === 'nothingKept';
 
   const feePct = sum(PERCENT_FEES.map(name => fees[name]));
-  const fixedFeeTotal = fixedFees(quote.input);
+  const fixedFeeTotal = calculateFixedFees(quote.input);
   const summaryParts = [channel?.name];
   if (feePct.isPositive()) {
     summaryParts.push(

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/common';
 import { Toggle } from '@/components/form';
 import { RULES } from '@/domain/numbers/rules';
-import { platesOf } from '@/domain/pricing/jobSize';
+import { countPlates } from '@/domain/pricing/jobSize';
 import { useFormat } from '@/hooks/useFormat';
 import { useCalculator } from '../calculatorContext';
 import { joinSummary } from '../joinSummary';
@@ -16,7 +16,7 @@ export function QuantityFold() {
   const { t } = useTranslation('calculator');
   const format = useFormat();
   const { editor, calculation } = useCalculator();
-  const plateCount = platesOf(calculation);
+  const plateCount = countPlates(calculation);
   const summary = joinSummary([
     format.quantity(calculation.quantity, 'pcs'),
     t(calculation.fullPlates ? 'quantity.fullPlateCount' : 'quantity.plateCount', {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, FigureRow, Section } from '@/components/common';
-import { platesOf } from '@/domain/pricing/jobSize';
+import { countPlates } from '@/domain/pricing/jobSize';
 import { useFormat } from '@/hooks/useFormat';
 import { useCalculator } from '../calculatorContext';
 
@@ -21,7 +21,7 @@ export function JobNeedsCard() {
   return (
     <Section title={t('needs.title')}>
       <Card>
-        <FigureRow label={t('needs.plates')} value={format.number(platesOf(job))} />
+        <FigureRow label={t('needs.plates')} value={format.number(countPlates(job))} />
         {[...materialRows, ...machineRows].map((row, index) => (
           <FigureRow key={index} {...row} />
         ))}

@@ -1,7 +1,12 @@
 import type { Exact } from '@/domain/numbers/exact';
 import { RULES } from '@/domain/numbers/rules';
 import type { Gap } from '@/domain/pricing/gaps';
-import { calculatePercentFee, fixedFees, type Price, type SaleTerms } from '@/domain/pricing/price';
+import {
+  calculatePercentFee,
+  calculateFixedFees,
+  type Price,
+  type SaleTerms,
+} from '@/domain/pricing/price';
 import { COST_LINES, filterLineGaps, type CostLine, type Quote } from '@/domain/pricing/quote';
 import { i18next } from '@/i18n';
 import type { Format } from '@/i18n/format';
@@ -63,7 +68,7 @@ function describeSaleFees(price: Price, terms: SaleTerms, format: Format): Worki
       perPiece: format.rate(terms.fees.feePerPiece),
       multiplier: t('working.count.piece', { count: terms.quantity }),
     }),
-    amount: fixedFees(terms),
+    amount: calculateFixedFees(terms),
   };
   return [...percentRows, fixedRow].filter(row => row.amount.isPositive());
 }
