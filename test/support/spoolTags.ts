@@ -17,7 +17,10 @@ export function encodeImage(format, spool = PLA_SPOOL, capacity = 320) {
 
 function createText(maxBytes) {
   return fc
-    .string({ unit: fc.constantFrom('a', 'Z', '9', '+', ' ', 'ü', 'ж', '黑', '🧵'), maxLength: maxBytes })
+    .string({
+      unit: fc.constantFrom('a', 'Z', '9', '+', ' ', 'ü', 'ж', '黑', '🧵'),
+      maxLength: maxBytes,
+    })
     .map(text => text.trim())
     .filter(text => Buffer.byteLength(text) <= maxBytes);
 }

@@ -1,6 +1,7 @@
 import { isFreeOfMoney } from '../access/reading';
-import { buildClientPatch } from '../pricing/edits';
+import { buildClientPatch, type CalculationPatch } from '../pricing/edits';
 import { freezeMoney, UNSET_PRICING } from '../pricing/freeze';
+import { buildHiddenPricingPatch } from '../pricing/hiddenPricing';
 import type { Change } from '../records/change';
 import type { AnyRow, Fields } from '../records/kinds';
 import { fieldsOf } from '../records/merge';
@@ -36,8 +37,13 @@ export function deriveMoneyFields(
   if (op === 'create' && (kind === 'draft' || kind === 'template')) {
     return copySourceMoney(records, fields as Fields<'draft'>);
   }
-  if (kind === 'draft' && typeof fields.clientId === 'string') {
-    return buildClientPatch(records, fields.clientId);
+  if (kind === 'draft') {
+    const draft = records.get('draft', change.id);
+    const patch = fields as CalculationPatch;
+    return {
+      ...(patch.clientId ? buildClientPatch(records, patch.clientId) : {}),
+      ...(draft ? buildHiddenPricingPatch(records, draft, patch) : {}),
+    };
   }
   if (kind === 'orderLine' && 'job' in fields) {
     const line = { ...row, ...fields } as Fields<'orderLine'>;

@@ -92,3 +92,16 @@ describe.each([
     expect(await syncAndGetTotal(team)).toBe('9.5');
   });
 });
+
+test.each([
+  ['operator', { 'material:a': { itemId: 'PLA', qty: '900' } }, null],
+  ['operator', { quantity: 2 }, '19'],
+  ['coowner', { 'material:a': { itemId: 'PLA', qty: '900' } }, '9.5'],
+])(
+  'a manually priced template that the %s edits with %j totals %s',
+  async (roleId, fields, expectedTotal) => {
+    const editDraft = () => [update('draft', 'draft', fields)];
+    const team = await commitOffline(roleId, [openTemplate, editDraft, orderDraft]);
+    expect(await syncAndGetTotal(team)).toBe(expectedTotal);
+  },
+);
