@@ -1,3 +1,4 @@
+import { isCurrencyCode } from './currency';
 import { exact, type Decimal, type Numeric } from './exact';
 
 export type DecimalMark = '.' | ',';
@@ -31,14 +32,16 @@ const UNIT_FACTORS: Partial<Record<Measure, Map<string, number>>> = {
 
 const IGNORED_UNITS: Partial<Record<Measure, RegExp>> = {
   pcs: /^(pcs?|pieces?|x|×|шт)$/,
-  money: /^([a-z]{0,3}[$€£¥₽₴₹₩₺₪₫฿₸₱₦]|[a-z]{3}|zł|kč|kr|ft|fr|р|руб|грн)$/,
+  money: /^([a-z]{0,3}[$€£¥₽₴₹₩₺₪₫฿₸₱₦]|lei|din|yen|rmb|zł|kč|kr|ft|fr|р|руб|грн)$/,
   percent: /^%$/,
   plain: /^(w|h|hours?|mm|g\/cm³)$/,
 };
 
 function getUnitFactor(unit: string, measure: Measure): number | undefined {
   const name = unit.toLowerCase();
-  return name === '' || IGNORED_UNITS[measure]?.test(name) ? 1 : UNIT_FACTORS[measure]?.get(name);
+  const isIgnored =
+    IGNORED_UNITS[measure]?.test(name) || (measure === 'money' && isCurrencyCode(name));
+  return name === '' || isIgnored ? 1 : UNIT_FACTORS[measure]?.get(name);
 }
 
 /** Returns the decimal mark of `digits`, or null if it has no mark or is ambiguous, as "1,234" is. */

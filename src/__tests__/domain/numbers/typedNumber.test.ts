@@ -19,6 +19,9 @@ describe.each(['.', ','])('with the decimal mark "%s"', decimalMark => {
     ['5.', 'g', '5'],
     [' 007 ', 'g', '7'],
     ['€ 12,-', 'money', '12'],
+    ['12 eur', 'money', '12'],
+    ['JPY 1200', 'money', '1200'],
+    ['85 lei', 'money', '85'],
     ['1.5 KG', 'g', '1500'],
     ['0,5 l', 'ml', '500'],
     ['15 %', 'share', '15'],
@@ -48,6 +51,8 @@ describe.each(['.', ','])('with the decimal mark "%s"', decimalMark => {
     ['12 ml', 'g', 'otherUnit'],
     ['12 g', 'ml', 'otherUnit'],
     ['5k', 'money', 'otherUnit'],
+    ['25 cts', 'money', 'otherUnit'],
+    ['80 mil', 'money', 'otherUnit'],
     ['300 min', 'lifetimeHours', 'otherUnit'],
   ])('"%s" under the rule %s is rejected as %s', (text, ruleName, expected) => {
     expect(readNumber(text, decimalMark, RULES[ruleName])).toEqual({ fault: expected });
