@@ -147,6 +147,23 @@ test('a new client is added from the type-ahead', async ({ page }) => {
   await expect(button(page, /^Client and name/)).toContainText('Grace');
 });
 
+test('a client who is typed but not selected blocks the order', async ({ page }) => {
+  await openSampleDraft(page);
+  await toggleFold(page, 'Client and name');
+  await field(page, 'Client').fill('Grace');
+  await button(page, 'Create order').click();
+  await expect(page.getByTestId('toast')).toHaveText('Correct “Client” first.');
+  expect(await storedRecords(page, 'order')).toEqual([]);
+});
+
+test('the price stays visible while a client is typed', async ({ page }) => {
+  await openSampleDraft(page);
+  await toggleFold(page, 'Client and name');
+  await field(page, 'Client').fill('Grace');
+  await button(page, /as a new client/).waitFor();
+  await expect(getPrice(page)).toHaveText('$6.00');
+});
+
 test('a saved sales channel applies its fees', async ({ page }) => {
   await openSampleDraft(page, {}, [CHANNEL]);
   await toggleFold(page, 'Fees and tax');

@@ -252,3 +252,16 @@ test('without sync, the client link button says what it needs', async ({ page })
   await button(page, 'Share link').click();
   await expect(page.getByText(/sign in and choose Web Plus or Web Team/)).toBeVisible();
 });
+
+test('an order is not saved until the typed client is selected', async ({ page }) => {
+  await openSeededPage(page, '/orders/order', [client('Ada'), order('order', 1)]);
+  await button(page, 'Edit order').click();
+  await field(page, 'Client').fill('Ada');
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/^Choose or add the client/);
+  await field(page, 'Client').press('Enter');
+  await button(page, 'Save').click();
+
+  await expect.poll(() => storedRecords(page, 'order')).toMatchObject([{ clientId: 'Ada' }]);
+});

@@ -5,11 +5,12 @@ import type { Calculation } from '@/domain/pricing/calculation';
 import type { Quote } from '@/domain/pricing/quote';
 import type { DraftEditor } from '@/store/draftEditor';
 
-/** A field whose text does not parse, so that the draft holds an earlier value. */
+/** A field whose text is not in the draft, such as a number that does not parse. */
 export interface InvalidField {
   id: string;
   label: string;
   foldId: string | null;
+  hidesPrice: boolean;
   focusInput(): void;
 }
 

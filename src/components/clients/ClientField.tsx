@@ -1,10 +1,11 @@
 import { UserPlus, X } from 'lucide-react-native';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton, ListRow, RowGroup, Stack, Text } from '@/components/common';
 import { FieldFrame, TextField } from '@/components/form';
 import { useFieldBox } from '@/components/form/FieldFrame';
+import { useValidityReport } from '@/components/form/useValidityReport';
 import { listClients, searchClients } from '@/domain/clients/directory';
 import { looksLikePhone } from '@/domain/clients/phone';
 import { isEmail } from '@/domain/clients/saveClient';
@@ -16,6 +17,10 @@ import { DiscountBadge } from './DiscountBadge';
 interface Props {
   value: string | null;
   onChange(id: string | null): void;
+  /** Told whether the field holds text for which no client has been selected. */
+  onFaulty(isInvalid: boolean): void;
+  error?: string;
+  ref: Ref<TextInput>;
 }
 
 const MAX_SUGGESTION_COUNT = 5;
@@ -28,7 +33,7 @@ function parseClientDetails(text: string) {
 }
 
 /** Suggests clients while a name or phone number is typed, and can add one. */
-export function ClientField({ value, onChange }: Props) {
+export function ClientField({ value, onChange, onFaulty, error, ref }: Props) {
   const { t } = useTranslation('clients');
   const boxStyle = useFieldBox(undefined, false);
   const selectedClient = useRecord('client', value);
@@ -42,6 +47,8 @@ export function ClientField({ value, onChange }: Props) {
         .slice(0, MAX_SUGGESTION_COUNT),
     [trimmedQuery],
   );
+  const isSearching = !selectedClient && trimmedQuery !== '';
+  useValidityReport(isSearching, onFaulty);
 
   function selectClient(id: string) {
     setQuery('');
@@ -66,7 +73,9 @@ export function ClientField({ value, onChange }: Props) {
         </FieldFrame>
       ) : (
         <TextField
+          ref={ref}
           label={t('client')}
+          error={isSearching ? error : undefined}
           placeholder={t('field.placeholder')}
           value={query}
           onChange={setQuery}
@@ -78,7 +87,7 @@ export function ClientField({ value, onChange }: Props) {
           autoComplete="off"
         />
       )}
-      {!selectedClient && trimmedQuery !== '' && (
+      {isSearching && (
         <RowGroup>
           {suggestions.map(client => (
             <ClientRow key={client.id} client={client} onPress={() => selectClient(client.id)} />

@@ -21,7 +21,7 @@ export interface Choice<Value> {
   add?: { label: string; onPress(): void };
 }
 
-const MIN_OPTIONS_FOR_SEARCH = 8;
+const MIN_OPTIONS_FOR_SEARCH = 9;
 const MAX_VISIBLE_OPTIONS = 50;
 
 export function OptionSheet<Value>({

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Decimal } from '@/domain/numbers/exact';
 import type { Reading } from '@/domain/numbers/typedNumber';
 import { TextField, type TextFieldProps } from './TextField';
+import { useValidityReport } from './useValidityReport';
 
 export interface ParsedProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
   value: Decimal | null;
@@ -38,15 +39,7 @@ export function ParsedField({
   const parseResult = localText === null ? null : parseText(localText);
   const parseError = parseResult && 'fault' in parseResult ? parseResult.fault : null;
   const isInvalid = parseError !== null;
-
-  const reportValidity = useEffectEvent((isTextInvalid: boolean) => onFaulty?.(isTextInvalid));
-  useEffect(() => {
-    if (!isInvalid) {
-      return;
-    }
-    reportValidity(true);
-    return () => reportValidity(false);
-  }, [isInvalid]);
+  useValidityReport(isInvalid, onFaulty);
 
   return (
     <TextField

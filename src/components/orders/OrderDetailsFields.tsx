@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ClientField } from '@/components/clients/ClientField';
@@ -15,12 +16,25 @@ export interface OrderFormValues extends OrderDetails {
 
 export function OrderDetailsFields({ control }: { control: Control<OrderFormValues> }) {
   const { t } = useTranslation('orders');
-  const { field: client } = useController({ control, name: 'clientId' });
+  const hasUnselectedClient = useRef(false);
+  const { field: client, fieldState: clientState } = useController({
+    control,
+    name: 'clientId',
+    rules: { validate: () => !hasUnselectedClient.current || t('fields.clientNotSelected') },
+  });
   const { field: deadline } = useController({ control, name: 'deadline' });
   const { field: selectedColor } = useController({ control, name: 'color' });
   return (
     <>
-      <ClientField value={client.value} onChange={client.onChange} />
+      <ClientField
+        ref={client.ref}
+        value={client.value}
+        error={clientState.error?.message}
+        onChange={client.onChange}
+        onFaulty={isInvalid => {
+          hasUnselectedClient.current = isInvalid;
+        }}
+      />
       <DayField
         label={t('fields.deadline')}
         value={deadline.value}
@@ -28,7 +42,7 @@ export function OrderDetailsFields({ control }: { control: Control<OrderFormValu
         onClear={() => deadline.onChange(null)}
       />
       <FieldFrame label={t('fields.color')}>
-        <ChipRow label={t('fields.color')}>
+        <ChipRow wrap label={t('fields.color')}>
           {ORDER_COLORS.map(color => (
             <Chip
               key={color}

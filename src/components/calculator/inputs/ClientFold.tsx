@@ -7,11 +7,13 @@ import { useCalculator } from '../calculatorContext';
 import { joinSummary } from '../joinSummary';
 import { CalculatorFold } from './CalculatorFold';
 import { JobNameField } from './JobNameField';
+import { useFieldValidity } from './useFieldValidity';
 
 export function ClientFold() {
-  const { t } = useTranslation('calculator');
+  const { t } = useTranslation(['calculator', 'clients']);
   const { editor, calculation } = useCalculator();
   const client = useRecord('client', calculation.clientId);
+  const validityProps = useFieldValidity(t('clients:client'), { hidesPrice: false });
 
   function selectClient(clientId: string | null) {
     editor.applyPatch(buildClientPatch(editor.replica.records, clientId));
@@ -23,7 +25,7 @@ export function ClientFold() {
       title={t('client.title')}
       summary={joinSummary([client?.name, calculation.name.trim()], t('none'))}
     >
-      <ClientField value={calculation.clientId} onChange={selectClient} />
+      <ClientField value={calculation.clientId} onChange={selectClient} {...validityProps} />
       <JobNameField />
     </CalculatorFold>
   );

@@ -11,7 +11,7 @@ export function KeepProfitBanner() {
   const { editor, quote, invalidFields } = useCalculator();
   const cost = quote.cost.total;
   const profit = quote.price?.profit;
-  if (!cost || !profit || invalidFields.length > 0) {
+  if (!cost || !profit || invalidFields.some(field => field.hidesPrice)) {
     return null;
   }
   const requestedProfit = calculateRequestedProfit(quote.input, cost);

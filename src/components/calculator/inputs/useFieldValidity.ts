@@ -2,12 +2,12 @@ import { useContext, useId, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { FoldIdContext, useEditorState } from '../calculatorContext';
 
-/** Returns the props that report a parsed field's invalid text to the calculator. */
-export function useFieldValidity(label: string) {
+/** Returns the props that report a field's invalid text to the calculator. */
+export function useFieldValidity(label: string, { hidesPrice } = { hidesPrice: true }) {
   const { reportValidity } = useEditorState();
   const foldId = useContext(FoldIdContext);
   const id = useId();
   const ref = useRef<TextInput>(null);
-  const field = { id, label, foldId, focusInput: () => ref.current?.focus() };
+  const field = { id, label, foldId, hidesPrice, focusInput: () => ref.current?.focus() };
   return { ref, onFaulty: (isInvalid: boolean) => reportValidity(field, isInvalid) };
 }

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/common';
+import { Figure, Text } from '@/components/common';
 import { calculatePrintSeconds } from '@/domain/pricing/metrics';
 import { calculateUndiscountedPrice } from '@/domain/pricing/price';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { useCalculator } from '../calculatorContext';
 import { formatProfit, getProfitTone } from './profitText';
+
+/** The padding, the chevron and the "Create order" button of `PriceBar`. */
+const PRICE_BAR_CONTROLS_WIDTH = 190;
 
 /** The price and the true profit, or the reason why there is no price. */
 export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
@@ -16,11 +19,12 @@ export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
   const { price, problem, input } = quote;
   const figureVariant = isLarge ? 'figure' : 'title';
   const detailVariant = isLarge ? 'strong' : 'label';
+  const invalidField = invalidFields.find(field => field.hidesPrice);
 
-  if (invalidFields[0]) {
+  if (invalidField) {
     return (
       <Text variant={detailVariant} tone="danger" testID="price-problem">
-        {t('errors.invalidField', { label: invalidFields[0].label })}
+        {t('errors.invalidField', { label: invalidField.label })}
       </Text>
     );
   }
@@ -50,9 +54,12 @@ export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
   return (
     <View>
       <View style={styles.line}>
-        <Text variant={figureVariant} testID="price-total" style={styles.figure}>
-          {format.money(price.total)}
-        </Text>
+        <Figure
+          value={format.money(price.total)}
+          maxVariant={figureVariant}
+          reservedWidth={PRICE_BAR_CONTROLS_WIDTH}
+          testID="price-total"
+        />
         {listTotal.compare(price.total) > 0 && (
           <Text struck tone="quiet" testID="price-list">
             {format.money(listTotal)}
@@ -75,5 +82,4 @@ export function QuoteSummary({ isLarge }: { isLarge?: boolean }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  figure: { maxWidth: '100%' },
 });
