@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Stack, Text } from '@/components/common';
+import { Card, Figure, Stack, Text } from '@/components/common';
 import {
   calculateMarginPct,
   calculatePrintSeconds,
@@ -22,12 +22,10 @@ export function ProfitMetrics({ price }: { price: Price }) {
   const tone = price.profit?.isNegative() ? 'danger' : undefined;
 
   return (
-    <Stack row gap="sm" align="stretch">
+    <Stack row wrap gap="sm" align="stretch">
       {metrics.map(({ name, value }) => (
         <Card key={name} style={styles.card}>
-          <Text variant="title" tone={tone} testID={`metric-${name}`}>
-            {value}
-          </Text>
+          <Figure value={value} maxVariant="title" tone={tone} testID={`metric-${name}`} />
           <Text variant="small" tone="quiet">
             {t(`metrics.${name}`)}
           </Text>
@@ -37,4 +35,4 @@ export function ProfitMetrics({ price }: { price: Price }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, gap: 0 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '45%', gap: 0 } });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card, Section, Stack, Text } from '@/components/common';
 import { calculateQuantityTiers } from '@/domain/pricing/metrics';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,19 +16,16 @@ export function QuantityTiers() {
     <Section title={t('tiers.title')}>
       <Card>
         {tiers.map(({ quantity, price }) => (
-          <Stack key={quantity} row>
-            <Text>{format.quantity(quantity, 'pcs')}</Text>
-            <Text
-              variant="small"
-              tone={price?.profit?.isNegative() ? 'danger' : 'quiet'}
-              align="right"
-              grow
-            >
-              {formatProfit(price?.profit ?? null, format)}
-            </Text>
-            <Text variant="strong" align="right" testID={`tier-${quantity}`} style={styles.price}>
-              {format.unitPrice(price?.unitPrice, 'pcs')}
-            </Text>
+          <Stack key={quantity} row align="flex-start">
+            <Text grow>{format.quantity(quantity, 'pcs')}</Text>
+            <Stack gap="none" align="flex-end">
+              <Text variant="strong" testID={`tier-${quantity}`}>
+                {format.unitPrice(price?.unitPrice, 'pcs')}
+              </Text>
+              <Text variant="small" tone={price?.profit?.isNegative() ? 'danger' : 'quiet'}>
+                {formatProfit(price?.profit ?? null, format)}
+              </Text>
+            </Stack>
           </Stack>
         ))}
         {firstEstimatedTier ? (
@@ -43,5 +39,3 @@ export function QuantityTiers() {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ price: { minWidth: '35%', maxWidth: '45%' } });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { CalendarClock, User } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, ListRow, RowGroup, Stack, Text } from '@/components/common';
+import { Badge, Figure, ListRow, RowGroup, Stack, Text } from '@/components/common';
 import { isUnprofitable } from '@/domain/orders/profit';
 import { isOverdue } from '@/domain/orders/schedule';
 import { calculateOrderTotals } from '@/domain/orders/totals';
@@ -52,11 +52,7 @@ export function OrderSummaryCard({ order, onEdit }: { order: Row<'order'>; onEdi
           {isLate && <Badge label={t('filter.deadline.overdue')} tone="danger" />}
           {hasLoss && <Badge label={t('profit.unprofitable')} tone="danger" />}
         </Stack>
-        {seeMoney && hasLines && total && (
-          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-            {format.formatStoredAmount(total)}
-          </Text>
-        )}
+        {seeMoney && hasLines && total && <Figure value={format.formatStoredAmount(total)} />}
         {seeMoney && !total && (
           <Text variant="title" tone="warning">
             {t('lines.noTotal')}
