@@ -1,5 +1,5 @@
-import { strFromU8 } from 'fflate';
 import type { OpenedFile } from '../files';
+import { decodeLatin1 } from '../formats/bytes';
 import { Refusal } from '../refusal';
 import { normalizeHeader, type ColumnMapping, type ImportField } from './columns';
 import { parseCsvRows } from './csvRows';
@@ -83,15 +83,21 @@ function isDataRow({ cells }: TableRow, headers: readonly string[]): boolean {
   return !isBlank && !isTotal && !repeatsHeader;
 }
 
+/** Rejects invalid UTF-8. Under Hermes, `decodeUtf8` would consume the delimiters after it. */
+function decodeStrictUtf8(bytes: Uint8Array): string {
+  try {
+    return decodeURIComponent(escape(decodeLatin1(bytes)));
+  } catch {
+    throw new Refusal('stockImport:errors.notText');
+  }
+}
+
 /** Reads a CSV or JSON `file` into headers and data rows. */
 export async function readImportTable(file: OpenedFile): Promise<ImportTable> {
   if (file.size > MAX_MEGABYTES * 1e6) {
     throw new Refusal('stockImport:errors.tooLarge', { megabytes: MAX_MEGABYTES });
   }
-  const text = strFromU8(await file.read(0, file.size));
-  if (text.includes('\uFFFD')) {
-    throw new Refusal('stockImport:errors.notText');
-  }
+  const text = decodeStrictUtf8(await file.read(0, file.size));
   const format = /^\s*(\[\s*[{\]]|\{)/.test(text) ? 'json' : 'csv';
   const parsed = format === 'json' ? parseJsonRows(text) : parseCsvRows(text);
   const headers = parsed.headers.map(cleanCell);

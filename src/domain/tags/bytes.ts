@@ -1,4 +1,5 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
+import { decodeUtf8 } from '../formats/bytes';
 
 export function formatHex(bytes: Iterable<number>): string {
   return Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
@@ -31,15 +32,11 @@ export function encodeUnsigned(value: number, length: number): Uint8Array {
   return parseHex(value.toString(16).padStart(length * 2, '0'));
 }
 
-/** Decodes UTF-8 up to the first zero byte. Throws a `RangeError` for a truncated character. */
+/** Decodes UTF-8 up to the first zero byte. A truncated last character is dropped. */
 export function decodeText(bytes: Uint8Array): string {
   const terminatorIndex = bytes.indexOf(0);
   const textBytes = terminatorIndex < 0 ? bytes : bytes.subarray(0, terminatorIndex);
-  try {
-    return strFromU8(textBytes).trim();
-  } catch {
-    throw new RangeError(`bytes ${formatHex(textBytes)} are not UTF-8`);
-  }
+  return decodeUtf8(textBytes).trim();
 }
 
 /** Encodes `text` as UTF-8, truncated at a character boundary to at most `maxLength` bytes. */
