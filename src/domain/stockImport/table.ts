@@ -3,7 +3,7 @@ import { decodeLatin1 } from '../formats/bytes';
 import { Refusal } from '../refusal';
 import { normalizeHeader, type ColumnMapping, type ImportField } from './columns';
 import { parseCsvRows } from './csvRows';
-import { parseJsonRows } from './jsonRows';
+import { extractJson, parseJsonRows } from './jsonRows';
 
 const MAX_MEGABYTES = 10;
 const MAX_ROWS = 5000;
@@ -98,8 +98,8 @@ export async function readImportTable(file: OpenedFile): Promise<ImportTable> {
     throw new Refusal('stockImport:errors.tooLarge', { megabytes: MAX_MEGABYTES });
   }
   const text = decodeStrictUtf8(await file.read(0, file.size));
-  const format = /^\s*(\[\s*[{\]]|\{)/.test(text) ? 'json' : 'csv';
-  const parsed = format === 'json' ? parseJsonRows(text) : parseCsvRows(text);
+  const json = extractJson(text);
+  const parsed = json ? parseJsonRows(json) : parseCsvRows(text);
   const headers = parsed.headers.map(cleanCell);
   if (headers.map(normalizeHeader).includes('settings extruder temp')) {
     throw new Refusal('stockImport:errors.filamentExport');
@@ -117,5 +117,5 @@ export async function readImportTable(file: OpenedFile): Promise<ImportTable> {
   if (rows.length === 0) {
     throw new Refusal('stockImport:errors.noRows');
   }
-  return mergeUnitRow({ format, headers, rows });
+  return mergeUnitRow({ format: json ? 'json' : 'csv', headers, rows });
 }

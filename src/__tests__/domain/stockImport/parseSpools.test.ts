@@ -157,6 +157,17 @@ describe('Spoolman JSON', () => {
     expect(await listSpools(JSON.stringify([spool]))).toEqual([EXPECTED_SPOOL]);
   });
 
+  test.each([
+    ['a BOM', '\uFEFF', ''],
+    ['a code fence', '```json\r\n', '\r\n```\r\n'],
+    ['a line comment', '\uFEFF// Exported on Monday\n', ''],
+    ['a hash comment', '# Spools\n\n', ''],
+    ['a block comment', '/* Spools */\n', ''],
+  ])('is read with %s', async (_, prefix, suffix) => {
+    const text = prefix + JSON.stringify([spool], null, 2) + suffix;
+    expect(await listSpools(text)).toEqual([EXPECTED_SPOOL]);
+  });
+
   test("prefers the spool's own weight and price", async () => {
     const spools = await listSpools(
       JSON.stringify([{ ...spool, initial_weight: 950, price: 1.234 }]),
