@@ -30,6 +30,8 @@ const AMOUNT_UNITS: (AmountUnit & { pattern: RegExp })[] = [
   { measure: 'percent', factor: 1, pattern: /^(%|percent)$/ },
 ];
 
+const UNSUPPORTED_UNIT = /(^|[\s_([])(m|mm|meters|metres|ft|oz|lbs?)[)\]]?$/i;
+
 function findUnit(text: string): AmountUnit | null {
   const words =
     text
@@ -61,6 +63,9 @@ export function parseNumberCell(cell: Cell, fileMark: DecimalMark, rule: NumberR
 export function parseAmountCell(cell: Cell, fileMark: DecimalMark): Amount {
   const cellUnit = findUnit(cell.text);
   if (!cellUnit) {
+    if (UNSUPPORTED_UNIT.test(cell.header)) {
+      throw new Refusal('stockImport:rowErrors.otherUnit', { ...cell });
+    }
     return { value: parseNumberCell(cell, fileMark, RULES.g), unit: findUnit(cell.header) };
   }
   const rule = cellUnit.measure === 'percent' ? RULES.share : RULES[cellUnit.measure];

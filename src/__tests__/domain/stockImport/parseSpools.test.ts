@@ -115,6 +115,14 @@ test.each([
   expect(spools).toHaveLength(1);
 });
 
+test.each(['Remaining (m)', 'Used [oz]'])(
+  'a number under %s is not read as grams',
+  async header => {
+    const { rowErrors } = await parseImportText(`Name,Weight,${header}\nJet,1000,30`);
+    expect(rowErrors[0].error.textKey).toBe('stockImport:rowErrors.otherUnit');
+  },
+);
+
 test.each(['', 'n/a', '-'])('the price %j is unknown, not zero', async price => {
   const spools = await listSpools(`${HEADER}\nJet,1000,${price},,`);
   expect(spools[0].price).toBeNull();
