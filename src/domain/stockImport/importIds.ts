@@ -17,11 +17,12 @@ export function getImportedItemId({ category, name, type, brand, color }: ItemFi
 }
 
 /**
- * Returns the id prefix shared by the receipts of identical purchases. It excludes the price,
- * because members without "See money" receive ids, and the remainder, which changes between exports.
+ * Returns the id prefix shared by the receipts of identical spools. It excludes the price, because
+ * members without "See money" receive ids, and the count and remainder, which change over time.
  */
 export function getPurchaseKey({
   item,
+  spoolCount,
   initialQty,
   purchaseDay,
   spoolmanIds,
@@ -29,5 +30,6 @@ export function getPurchaseKey({
   if (spoolmanIds) {
     return `import-spoolman-${spoolmanIds.spool}-${purchaseDay}`;
   }
-  return `import-${hashText([getImportedItemId(item), initialQty.toDecimal(), purchaseDay].join('|'))}`;
+  const qtyPerSpool = initialQty.over(spoolCount).toDecimal();
+  return `import-${hashText([getImportedItemId(item), qtyPerSpool, purchaseDay].join('|'))}`;
 }

@@ -60,7 +60,7 @@ export function parseSpools(table: ImportTable, options: ImportOptions): ParsedS
   for (const row of table.rows) {
     try {
       assertNoExtraCells(row, table.headers.length);
-      const spool = parseSpoolRow({
+      const spool = parseSpoolRow(row.rowNumber, {
         getCell: field => getCell(table, mapping, row, field),
         decimalMark: detectedMark ?? options.decimalMark ?? '.',
         dateOrder: detectedOrder ?? options.dateOrder ?? 'dayFirst',

@@ -3,6 +3,7 @@ import { RULES } from '../numbers/rules';
 import { Refusal } from '../refusal';
 import type { ItemFields } from '../stock/items';
 import { convertGramsToMl, RESIN_DENSITY } from '../stock/materials';
+import { parseHexColor } from './cellColors';
 import { parseDateCell } from './cellDates';
 import { parseAmountCell, parseNumberCell, type Amount } from './cellNumbers';
 import { parseMaterial, type RowReader } from './spoolMaterial';
@@ -16,7 +17,11 @@ const SPOOL_COUNT_RULE = { measure: 'pcs', max: 100, places: 0 } as const;
 const PRICE_UNIT = /\s*(?:\/|\bper\b|\bpro\b|за)\s*(kg|кг|l|g|gram|ml)(?![a-z])/i;
 
 export interface ImportedSpool {
+  rowNumber: number;
   item: ItemFields;
+  /** Null if the row has no color, or only a name that `item.color` approximates. */
+  exactColor: string | null;
+  spoolCount: number;
   /** In the item's unit, when full, for all spools of the row. */
   initialQty: Exact;
   remainingQty: Exact;
@@ -24,6 +29,16 @@ export interface ImportedSpool {
   totalPrice: Exact | null;
   purchaseDay: string | null;
   spoolmanIds: { spool: number; filament: number } | null;
+}
+
+/** A part-used spool is a full receipt with `usedBefore`, so it keeps its cost per gram. */
+export function getReceiptAmounts(spool: ImportedSpool) {
+  return {
+    qty: spool.initialQty.toDecimal(),
+    packCount: spool.spoolCount,
+    usedBefore: spool.initialQty.minus(spool.remainingQty).toDecimal(),
+    paid: spool.totalPrice?.toDecimal() ?? null,
+  };
 }
 
 function convertToItemUnit({ value, unit }: Amount, item: ItemFields): Exact {
@@ -117,7 +132,7 @@ function parseSpoolmanIds(reader: RowReader): ImportedSpool['spoolmanIds'] {
 }
 
 /** Returns null for an archived or empty spool. Throws a `Refusal` for an unreadable row. */
-export function parseSpoolRow(reader: RowReader): ImportedSpool | null {
+export function parseSpoolRow(rowNumber: number, reader: RowReader): ImportedSpool | null {
   if (/^(true|yes|1|x)$/i.test(reader.getCell('archived')?.text ?? '')) {
     return null;
   }
@@ -128,7 +143,10 @@ export function parseSpoolRow(reader: RowReader): ImportedSpool | null {
   }
   const dateCell = reader.getCell('date');
   return {
+    rowNumber,
     item: size.item,
+    exactColor: parseHexColor(reader.getCell('color')?.text ?? ''),
+    spoolCount: size.spoolCount.toNumber(),
     initialQty: size.qtyPerSpool.times(size.spoolCount),
     remainingQty,
     totalPrice: parseTotalPrice(reader, size),

@@ -1,7 +1,6 @@
 import { sum, sumIfKnown, type Exact } from '../numbers/exact';
 import { replayLedger } from '../stock/replay';
-import { getReceiptAmounts } from './planImport';
-import type { ImportedSpool } from './spoolRow';
+import { getReceiptAmounts, type ImportedSpool } from './spoolRow';
 
 /** Returns the ledger value of what remains on `spool`, or null if it has no price. */
 function calculateRemainingValue(spool: ImportedSpool, decimalPlaces: number): Exact | null {

@@ -1,5 +1,6 @@
 import { update } from '@/domain/records/change';
 import { getStock } from '@/domain/stock/getStock';
+import { calculateQtyOnOtherSpools, findLastPackSize } from '@/domain/stock/receipts';
 import { planImport } from '@/domain/stockImport/planImport';
 import { commitInBulk } from '@/store/commitInBulk';
 import { entry, item } from '../../../../test/support/records';
@@ -61,6 +62,53 @@ test('importing again after fixing a row adds only that row', async () => {
   await importRows(replica, ['Jet,1000,twenty,,', 'Jet,1000,30,,']);
   await importRows(replica, ['Jet,1000,20,,', 'Jet,1000,30,,']);
   expect(listBatchPrices(replica).sort()).toEqual([20, 30]);
+});
+
+describe('a row of three spools', () => {
+  const importSpools = (replica, row) =>
+    importRows(replica, [row], 'Name,Weight,Price,Spools,Left');
+
+  test('has the pack size of one spool', async () => {
+    const replica = await openReplica();
+    await importSpools(replica, 'Jet,1000,20,3,');
+    expect(findLastPackSize(getOnlyStock(replica))).toBe('1000');
+  });
+
+  test('keeps the other two when one is counted by scale', async () => {
+    const replica = await openReplica();
+    await importSpools(replica, 'Jet,1000,20,3,');
+    expect(calculateQtyOnOtherSpools(getOnlyStock(replica)).toDecimal()).toBe('2000');
+  });
+
+  test.each([
+    ['Jet,1000,20,2,', [3000, 60]],
+    ['Jet,1000,20,4,', [4000, 80]],
+    ['Jet,1000,20,4,3400', [4000, 80]],
+  ])('that is imported twice more as %s leaves %j', async (row, expectedStock) => {
+    const replica = await openReplica();
+    await importSpools(replica, 'Jet,1000,20,3,');
+    await importSpools(replica, row);
+    await importSpools(replica, row);
+    const { qtyLeft, valueLeft } = getOnlyStock(replica);
+    expect([qtyLeft.toNumber(), valueLeft.toNumber()]).toEqual(expectedStock);
+  });
+
+  test('is not added again to a stored receipt without a pack count', async () => {
+    const replica = await openReplica([
+      item('Jet'),
+      entry('import-2t8xs8nntwf44~0', 'Jet', 'receipt', '3000', { usedBefore: '0', paid: '60' }),
+    ]);
+    expect(await importSpools(replica, 'Jet,1000,20,3,2500')).toEqual([]);
+  });
+});
+
+test.each([
+  ['Black', 1],
+  ['#ffffff', 2],
+])('a row in %s beside a black item of its name makes %i items', async (color, expectedCount) => {
+  const replica = await openReplica([item('pla', { name: 'PLA Black', color: '#1b1b1f' })]);
+  await importRows(replica, [`PLA Black,1000,${color}`], 'Name,Weight,Color');
+  expect(replica.records.all('item')).toHaveLength(expectedCount);
 });
 
 test('a voided receipt can be imported again', async () => {
