@@ -25,11 +25,8 @@ export function UnlinkedTagActions({ spool, onSelect }: Props) {
     [spool],
   );
   const closeSheet = () => setOpenSheet(null);
-  const receiveProps = {
-    prefill: spool ? buildReceivePrefill(spool) : undefined,
-    onSaved: onSelect,
-    onClose: closeSheet,
-  };
+  const isReceiving = openSheet === 'matchingItem' || openSheet === 'newItem';
+  const receivingItem = openSheet === 'matchingItem' ? matchingItem : undefined;
 
   return (
     <>
@@ -57,8 +54,14 @@ export function UnlinkedTagActions({ spool, onSelect }: Props) {
           onPress={() => setOpenSheet('link')}
         />
       </RowGroup>
-      {openSheet === 'matchingItem' && <ReceiveSheet {...receiveProps} itemId={matchingItem?.id} />}
-      {openSheet === 'newItem' && <ReceiveSheet {...receiveProps} />}
+      {isReceiving && spool !== null && (
+        <ReceiveSheet
+          itemId={receivingItem?.id}
+          prefill={buildReceivePrefill(spool, receivingItem)}
+          onSaved={onSelect}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'link' && (
         <ItemOptionSheet
           title={t('read.link')}

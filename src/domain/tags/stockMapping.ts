@@ -4,7 +4,7 @@ import type { NumberRule } from '../numbers/typedNumber';
 import type { Records } from '../records/records';
 import { foldText } from '../search';
 import { listItems, type Item } from '../stock/items';
-import { getDefaultDensity, RESIN_DENSITY } from '../stock/materials';
+import { convertGramsToMl, getDefaultDensity, RESIN_DENSITY } from '../stock/materials';
 import { EMPTY_SPOOL, type SpoolData } from './spoolData';
 
 /** Returns undefined if `value` is absent, zero or too large for the stored field. */
@@ -29,17 +29,19 @@ function getDensity({ density, category, type }: SpoolData): number {
 }
 
 /** Converts `amount` from the tag's unit to the stock unit: grams of filament, ml of resin. */
-function convertToStockUnit(spool: SpoolData, amount: number): number {
+function convertToStockUnit(spool: SpoolData, amount: number, density: number): number {
   if (spool.category === 'resin' && spool.unit === 'g') {
-    return amount / getDensity(spool);
+    return convertGramsToMl(amount, density).toNumber();
   }
   if (spool.category === 'filament' && spool.unit === 'ml') {
-    return amount * getDensity(spool);
+    return amount * density;
   }
   return amount;
 }
 
-export function buildReceivePrefill(spool: SpoolData) {
+/** The density of `item`, which the spool is received into, applies if the tag has none. */
+export function buildReceivePrefill(spool: SpoolData, item?: Item) {
+  const density = item?.density && !spool.density ? Number(item.density) : getDensity(spool);
   const netAmount = spool.netAmount ?? 0;
   const usedAmount = netAmount - (spool.remainingAmount ?? netAmount);
   return {
@@ -50,8 +52,8 @@ export function buildReceivePrefill(spool: SpoolData) {
     color: spool.color,
     density: convertToDecimal(spool.density, RULES.density),
     emptySpoolGrams: convertToDecimal(spool.emptySpoolGrams, RULES.g),
-    packSize: convertToDecimal(convertToStockUnit(spool, netAmount), RULES.g),
-    usedBefore: convertToDecimal(convertToStockUnit(spool, usedAmount), RULES.g),
+    packSize: convertToDecimal(convertToStockUnit(spool, netAmount, density), RULES.g),
+    usedBefore: convertToDecimal(convertToStockUnit(spool, usedAmount, density), RULES.g),
   };
 }
 

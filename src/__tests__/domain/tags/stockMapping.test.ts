@@ -12,10 +12,17 @@ test.each([
   expect(buildSpoolName({ ...PLA_SPOOL, ...fields })).toBe(expectedName);
 });
 
-test('resin tagged in grams is received in millilitres', () => {
-  const bottle = { ...PLA_SPOOL, category: 'resin', density: 1.25 };
-  expect(buildReceivePrefill(bottle).packSize).toBe('800');
-});
+test.each([
+  [1.25, '1.21', '800'],
+  [null, '1.21', '826'],
+  [null, null, '909'],
+])(
+  '1 kg of resin with tag density %s and item density %s is %s ml',
+  (tagDensity, itemDensity, expectedMl) => {
+    const bottle = { ...PLA_SPOOL, category: 'resin', density: tagDensity };
+    expect(buildReceivePrefill(bottle, { density: itemDensity }).packSize).toBe(expectedMl);
+  },
+);
 
 test('a part-used spool is received with the amount already used', () => {
   const prefill = buildReceivePrefill({ ...PLA_SPOOL, remainingAmount: 600 });
