@@ -6,13 +6,7 @@ import { FormNumber, FormSheet } from '@/components/form';
 import { RULES } from '@/domain/numbers/rules';
 import { create, update } from '@/domain/records/change';
 import { ITEM_CATEGORIES, type ItemCategory } from '@/domain/records/stockFields';
-import {
-  buildItemFields,
-  CATEGORY_UNITS,
-  isMaterial,
-  type Item,
-  type ItemFields,
-} from '@/domain/stock/items';
+import { buildItemFields, isMaterial, type Item, type ItemFields } from '@/domain/stock/items';
 import { getDefaultDensity, RESIN_DENSITY } from '@/domain/stock/materials';
 import { trimTexts } from '@/domain/trimTexts';
 import { useCommit } from '@/hooks/useCommit';
@@ -43,7 +37,7 @@ export function ItemSheet({ item, category: initialCategory, onAdded, onClose }:
     if (item) {
       return commit(() => [update('item', item.id, trimTexts(changed))]);
     }
-    const fields = buildItemFields(category, { ...values, unit: CATEGORY_UNITS[category] });
+    const fields = buildItemFields(category, values);
     const isSaved = await commit(() => [create('item', itemId, fields)]);
     if (isSaved) {
       onAdded?.(itemId);

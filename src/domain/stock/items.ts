@@ -25,15 +25,17 @@ export function buildItemFields(
   category: ItemCategory,
   overrides: Partial<ItemFields> = {},
 ): ItemFields {
+  // A form keeps what was typed for a material after its category changes.
+  const material = isMaterial(category) ? overrides : {};
   return {
     category,
-    unit: overrides.unit ?? CATEGORY_UNITS[category],
+    unit: CATEGORY_UNITS[category],
     name: overrides.name?.trim() ?? '',
-    type: overrides.type?.trim() ?? '',
-    brand: overrides.brand?.trim() ?? '',
-    color: overrides.color?.toLowerCase() ?? null,
-    density: overrides.density ?? null,
-    emptySpoolGrams: overrides.emptySpoolGrams ?? null,
+    type: material.type?.trim() ?? '',
+    brand: material.brand?.trim() ?? '',
+    color: material.color?.toLowerCase() ?? null,
+    density: material.density ?? null,
+    emptySpoolGrams: material.emptySpoolGrams ?? null,
     minQty: overrides.minQty ?? null,
     shelf: overrides.shelf?.trim() ?? '',
     archived: overrides.archived ?? false,
