@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common';
 import { ITEM_CATEGORIES } from '@/domain/records/stockFields';
+import { hasActiveItems } from '@/domain/stock/items';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { ItemOptionSheet } from './ItemOptionSheet';
 import { LogUseSheet } from './LogUseSheet';
 
 export function ExtraUseButton({ orderId }: { orderId: string }) {
   const { t } = useTranslation('stock');
-  const hasItems = useRecords(records => records.all('item').length > 0, []);
+  const hasItems = useRecords(hasActiveItems, []);
   const [isSelecting, setIsSelecting] = useState(false);
   const [itemId, setItemId] = useState<string | null>(null);
   const item = useRecord('item', itemId);

@@ -1,7 +1,7 @@
 import { OptionSheet, type Choice } from '@/components/form/OptionSheet';
 import type { ItemCategory } from '@/domain/records/stockFields';
 import { getStock } from '@/domain/stock/getStock';
-import { listItems } from '@/domain/stock/items';
+import { listActiveItems } from '@/domain/stock/items';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { ItemIcon } from './ItemIcon';
@@ -17,18 +17,16 @@ export function ItemOptionSheet({ categories, ...sheetProps }: Props) {
   const format = useFormat();
   const options = useRecords(
     records =>
-      listItems(records)
-        .filter(item => !item.archived && categories.includes(item.category))
-        .map(item => ({
-          value: item.id,
-          label: item.name,
-          hint: joinDetails([
-            format.quantity(getStock(records, item.id).qtyLeft, item.unit),
-            item.type,
-            item.brand,
-          ]),
-          start: <ItemIcon item={item} size={28} />,
-        })),
+      listActiveItems(records, categories).map(item => ({
+        value: item.id,
+        label: item.name,
+        hint: joinDetails([
+          format.quantity(getStock(records, item.id).qtyLeft, item.unit),
+          item.type,
+          item.brand,
+        ]),
+        start: <ItemIcon item={item} size={28} />,
+      })),
     [categories, format],
   );
   return <OptionSheet {...sheetProps} options={options} />;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FrameProps } from '@/components/form/FieldFrame';
 import { PickerButton } from '@/components/form/PickerButton';
 import type { ItemCategory } from '@/domain/records/stockFields';
-import { isMaterial } from '@/domain/stock/items';
+import { hasActiveItems, isMaterial } from '@/domain/stock/items';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
 import { ItemIcon } from './ItemIcon';
@@ -24,10 +24,9 @@ export function ItemSelect({ categories, value, onChange, suggested, ...frame }:
   const { t } = useTranslation(['stock', 'common']);
   const canAdd = useAccess().sections.includes('stock');
   const selectedItem = useRecord('item', value);
-  const items = useRecords(records => records.all('item'), []);
+  const hasOptions = useRecords(records => hasActiveItems(records, categories), [categories]);
   const [openSheet, setOpenSheet] = useState<'options' | 'newItem' | null>(null);
 
-  const hasOptions = items.some(item => !item.archived && categories.includes(item.category));
   const shouldAddFirst = canAdd && !hasOptions && !selectedItem;
   const addLabel = t(categories.every(isMaterial) ? 'addMaterial' : 'addItem');
   const closeSheet = () => setOpenSheet(null);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { RowError } from '@/domain/stockImport/parseSpools';
 import { errorText } from '@/i18n/errorText';
 import { Card, ListRow } from '../common';
+import { joinDetails } from '../stock/joinDetails';
 
 export function RowErrorCard({ rowError }: { rowError: RowError }) {
   const { t } = useTranslation('stockImport');
@@ -12,7 +13,7 @@ export function RowErrorCard({ rowError }: { rowError: RowError }) {
       <ListRow
         icon={CircleAlert}
         tone="danger"
-        title={titleParts.filter(Boolean).join(' · ')}
+        title={joinDetails(titleParts)}
         subtitle={errorText(rowError.error)}
       />
     </Card>

@@ -3,6 +3,7 @@ import type { ImportedSpool } from '@/domain/stockImport/spoolRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccess } from '@/hooks/useReplica';
 import { Card, ListRow, Stack, Swatch, Text } from '../common';
+import { joinDetails } from '../stock/joinDetails';
 
 export function SpoolPreviewRow({ spool }: { spool: ImportedSpool }) {
   const { t } = useTranslation('stockImport');
@@ -15,7 +16,7 @@ export function SpoolPreviewRow({ spool }: { spool: ImportedSpool }) {
       <ListRow
         start={<Swatch color={item.color} />}
         title={item.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         end={
           <Stack gap="none" align="flex-end">
             <Text variant="label">

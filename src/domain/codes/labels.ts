@@ -6,8 +6,8 @@ export interface LabelTarget {
 }
 
 const OWN_LABEL = /^layerworth:\/\/(items|orders)\/([\w~-]+)$/i;
-const SPOOLMAN_URI = /^web\+spoolman:([sf])-0*(\d+)$/i;
-const SPOOLMAN_URL = /\/(spool|filament)\/show\/0*(\d+)\/?(?:[?#].*)?$/i;
+const SPOOLMAN_URI = /^web\+spoolman:([sf])-(\d+)$/i;
+const SPOOLMAN_URL = /\/(spool|filament)\/show\/(\d+)\/?(?:[?#].*)?$/i;
 
 /** Returns the deep link in a QR label. Printed labels outlive releases: keep it readable. */
 export function formatLabelCode({ kind, id }: LabelTarget): string {
@@ -22,13 +22,17 @@ export function parseLabelCode(text: string): LabelTarget | null {
   return { kind: section.toLowerCase() === 'items' ? 'item' : 'order', id };
 }
 
-/** Returns the id of the `label` record that the spool importer writes for this Spoolman label. */
+export function buildSpoolmanLabelId(entity: 'spool' | 'filament', spoolmanId: number): string {
+  return `spoolman-${entity.charAt(0)}-${spoolmanId}`;
+}
+
+/** Returns the id of the `label` record for a scanned Spoolman label. */
 export function parseSpoolmanCode(text: string): string | null {
   const [, entity, number] = SPOOLMAN_URI.exec(text) ?? SPOOLMAN_URL.exec(text) ?? [];
   if (!entity || !number) {
     return null;
   }
-  return `spoolman-${entity.charAt(0).toLowerCase()}-${number}`;
+  return buildSpoolmanLabelId(/^s/i.test(entity) ? 'spool' : 'filament', Number(number));
 }
 
 /** Returns the item that the `label` record `labelId` points to, if both exist. */

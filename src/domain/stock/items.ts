@@ -2,7 +2,7 @@ import type { Unit } from '../records/calculationFields';
 import { update, type Action } from '../records/change';
 import type { Fields, Row } from '../records/kinds';
 import type { Records } from '../records/records';
-import type { ItemCategory } from '../records/stockFields';
+import { ITEM_CATEGORIES, type ItemCategory } from '../records/stockFields';
 import { byName } from '../search';
 
 export type Item = Row<'item'>;
@@ -57,4 +57,20 @@ export function listItems(records: Records): readonly Item[] {
     sortedItemsCache.set(items, sortedItems);
   }
   return sortedItems;
+}
+
+/** Returns the unarchived items of `categories`, sorted by name. */
+export function listActiveItems(
+  records: Records,
+  categories: readonly ItemCategory[] = ITEM_CATEGORIES,
+): Item[] {
+  return listItems(records).filter(item => !item.archived && categories.includes(item.category));
+}
+
+/** Unlike `listActiveItems`, this does not sort. */
+export function hasActiveItems(
+  records: Records,
+  categories: readonly ItemCategory[] = ITEM_CATEGORIES,
+): boolean {
+  return records.all('item').some(item => !item.archived && categories.includes(item.category));
 }

@@ -1,7 +1,7 @@
 import { exact, ONE, type Exact } from '../numbers/exact';
 import type { Records } from '../records/records';
 import { getStock } from './getStock';
-import { listItems, type Item } from './items';
+import { listActiveItems, type Item } from './items';
 import { isLowStock } from './lowStock';
 import { DEFAULT_PACK_SIZES, findLastPackSize } from './receipts';
 import { calculateDailyUsage, calculateDaysLeft } from './summary';
@@ -67,8 +67,7 @@ function getUrgency({ qtyLeft, daysLeft }: ShoppingRow): number {
  * suggestion is the whole packs that keep each item above its minimum for 14 days.
  */
 export function buildShoppingList(records: Records, now: number): ShoppingRow[] {
-  return listItems(records)
-    .filter(item => !item.archived)
+  return listActiveItems(records)
     .flatMap(item => buildShoppingRow(records, item, now) ?? [])
     .sort((a, b) => getUrgency(a) - getUrgency(b));
 }

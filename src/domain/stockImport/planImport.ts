@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns';
+import { buildSpoolmanLabelId } from '../codes/labels';
 import { create, update, type Change } from '../records/change';
 import type { Records } from '../records/records';
 import { foldText } from '../search';
@@ -23,7 +24,6 @@ function createItemResolver(records: Records): (spool: ImportedSpool) => string 
     const match = candidates.find(
       ({ item, foldedName }) =>
         foldedName === importedName &&
-        item.unit === imported.unit &&
         item.category === imported.category &&
         isCompatible(item.type, imported.type) &&
         isCompatible(item.brand, imported.brand) &&
@@ -53,7 +53,10 @@ function buildLabelChanges({ spoolmanIds }: ImportedSpool, itemId: string): Chan
   if (!spoolmanIds) {
     return [];
   }
-  const codes = [`spoolman-s-${spoolmanIds.spool}`, `spoolman-f-${spoolmanIds.filament}`];
+  const codes = [
+    buildSpoolmanLabelId('spool', spoolmanIds.spool),
+    buildSpoolmanLabelId('filament', spoolmanIds.filament),
+  ];
   return codes.map(code => create('label', code, { code, itemId }));
 }
 

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { concatBytes, createDataView } from '../formats/bytes';
 import { decodeText, encodeUnsigned, type ByteReader } from './bytes';
 
 // CBOR (RFC 8949). cborg needs TextDecoder, which Hermes lacks, and cbor-x does not bound
@@ -30,20 +31,15 @@ function decodeFloat16(bits: number): number {
   return sign * (fraction + 0x400) * 2 ** (exponent - 25);
 }
 
-function readDataView(reader: ByteReader, length: number): DataView {
-  const { buffer, byteOffset } = reader.readBytes(length);
-  return new DataView(buffer, byteOffset, length);
-}
-
 /** Returns null for booleans and other simple values, which no field of a spool uses. */
 function readFloat(reader: ByteReader, info: number): number | null {
   switch (info) {
     case INFO.twoBytes:
       return decodeFloat16(reader.readUnsigned(2));
     case INFO.fourBytes:
-      return readDataView(reader, 4).getFloat32(0);
+      return createDataView(reader.readBytes(4)).getFloat32(0);
     case INFO.eightBytes:
-      return readDataView(reader, 8).getFloat64(0);
+      return createDataView(reader.readBytes(8)).getFloat64(0);
     default:
       readArgument(reader, info);
       return null;
@@ -77,9 +73,9 @@ function readString(reader: ByteReader, info: number): Uint8Array {
   }
   const chunks = readElements(reader, info, () => {
     const chunkInfo = reader.readUnsigned(1) & 0x1f;
-    return Array.from(reader.readBytes(readArgument(reader, chunkInfo)));
+    return reader.readBytes(readArgument(reader, chunkInfo));
   });
-  return Uint8Array.from(chunks.flat());
+  return concatBytes(chunks);
 }
 
 /** Reads one item; a map becomes a `Map`. Throws a `RangeError` for malformed input. */
@@ -139,7 +135,7 @@ function encodeValue(value: CborValue): number[] {
     return encodeHead(MAJOR.unsigned, value);
   }
   const floatBytes = new Uint8Array(4);
-  new DataView(floatBytes.buffer).setFloat32(0, value);
+  createDataView(floatBytes).setFloat32(0, value);
   return [(MAJOR.simple << 5) | INFO.fourBytes, ...floatBytes];
 }
 

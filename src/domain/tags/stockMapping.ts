@@ -3,7 +3,7 @@ import { RULES } from '../numbers/rules';
 import type { NumberRule } from '../numbers/typedNumber';
 import type { Records } from '../records/records';
 import { foldText } from '../search';
-import { listItems, type Item } from '../stock/items';
+import { listActiveItems, type Item } from '../stock/items';
 import { convertGramsToMl, getDefaultDensity, RESIN_DENSITY } from '../stock/materials';
 import { EMPTY_SPOOL, type SpoolData } from './spoolData';
 
@@ -59,10 +59,8 @@ export function buildReceivePrefill(spool: SpoolData, item?: Item) {
 
 /** Returns an unarchived item with the category, type, brand and color of `spool`. */
 export function findMatchingItem(records: Records, spool: SpoolData): Item | undefined {
-  return listItems(records).find(
+  return listActiveItems(records, [spool.category]).find(
     item =>
-      !item.archived &&
-      item.category === spool.category &&
       item.color === spool.color &&
       foldText(item.type) === foldText(spool.type) &&
       foldText(item.brand) === foldText(spool.brand),

@@ -12,9 +12,6 @@ export const CODECS: Record<TagFormat, TagCodec> = {
   tigertag: tigerTagCodec,
 };
 
-/** ISO 15693 addresses at most 256 blocks of 32 bytes. */
-export const MAX_MEMORY_LENGTH = 8192;
-
 export interface TagContent {
   format: TagFormat;
   spool: SpoolData;

@@ -27,6 +27,7 @@ import {
   type InventoryFilter,
   type StockTab,
 } from '@/domain/stock/inventory';
+import { hasActiveItems } from '@/domain/stock/items';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useRecords } from '@/hooks/useRecords';
 import { useReplica } from '@/hooks/useReplica';
@@ -43,7 +44,7 @@ export default function StockScreen({ route }: ScreenProps<'Stock'>) {
   const [tab, setTab] = useState<StockTab>('materials');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const allItems = useRecords(records => records.all('item'), []);
+  const hasItems = useRecords(records => records.all('item').length > 0, []);
   const itemsByTab = useRecords(records => filterInventory(records, filter), [filter]);
   const categories = TAB_CATEGORIES[tab];
   const isFiltered = isFilterActive(filter);
@@ -71,8 +72,7 @@ export default function StockScreen({ route }: ScreenProps<'Stock'>) {
   }, [isLowStockRequested]);
 
   function handleReceive() {
-    const hasItems = allItems.some(item => !item.archived && categories.includes(item.category));
-    setSheet({ type: hasItems ? 'selectItem' : 'receive' });
+    setSheet({ type: hasActiveItems(replica.records, categories) ? 'selectItem' : 'receive' });
   }
 
   function formatTabLabel(stockTab: StockTab) {
@@ -122,9 +122,7 @@ export default function StockScreen({ route }: ScreenProps<'Stock'>) {
     <>
       <ListScreen
         toolbar={toolbar}
-        header={
-          allItems.length > 0 ? <InventoryFilters filter={filter} onChange={applyFilter} /> : null
-        }
+        header={hasItems ? <InventoryFilters filter={filter} onChange={applyFilter} /> : null}
         items={itemsByTab[tab]}
         keyOf={item => item.id}
         renderItem={item => (

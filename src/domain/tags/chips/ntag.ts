@@ -1,3 +1,4 @@
+import { createDataView } from '../../formats/bytes';
 import { formatHex } from '../bytes';
 import { NTAG_HEADER_LENGTH, NTAG_IMAGE_LENGTH } from '../fixedLayout';
 import type { ChipDriver, Transceive } from './chip';
@@ -66,7 +67,7 @@ export function createNtagDriver(transceive: Transceive): ChipDriver {
     },
 
     async isWriteProtected({ bytes }) {
-      const header = new DataView(bytes.buffer, bytes.byteOffset, NTAG_HEADER_LENGTH);
+      const header = createDataView(bytes);
       if (hasStaticLock(header)) {
         return true;
       }
@@ -74,7 +75,7 @@ export function createNtagDriver(transceive: Transceive): ChipDriver {
       if (lockPage === undefined) {
         return false;
       }
-      const configuration = new DataView(Uint8Array.from(await readFourPages(lockPage)).buffer);
+      const configuration = createDataView(Uint8Array.from(await readFourPages(lockPage)));
       const hasDynamicLock = configuration.getUint16(0) !== 0;
       const firstProtectedPage = configuration.getUint8(FIRST_PROTECTED_PAGE_OFFSET);
       return hasDynamicLock || firstProtectedPage * PAGE_LENGTH < NTAG_IMAGE_LENGTH;

@@ -1,4 +1,4 @@
-import { strFromU8 } from 'fflate';
+import { decodeLatin1 } from '../../formats/bytes';
 import { ByteReader, decodeText, encodeText, formatHex, parseHex } from '../bytes';
 import { encodeCborMap, readCbor } from '../cbor';
 import { findMaterialId } from '../materialTypes';
@@ -82,7 +82,8 @@ function getAmounts(
   main: Section,
   consumedGrams: number | null,
 ): Pick<SpoolData, 'unit' | 'netAmount' | 'remainingAmount'> {
-  const netGrams = getNumber(main, MAIN_KEYS.actualGrams) ?? getNumber(main, MAIN_KEYS.nominalGrams);
+  const netGrams =
+    getNumber(main, MAIN_KEYS.actualGrams) ?? getNumber(main, MAIN_KEYS.nominalGrams);
   const volumeMl = getNumber(main, MAIN_KEYS.containerVolumeMl);
   if (netGrams === null && volumeMl !== null) {
     return { unit: 'ml', netAmount: volumeMl, remainingAmount: null };
@@ -136,8 +137,7 @@ export const openPrintTagCodec: TagCodec = {
   chipType: 'iso15693',
   supportsResin: true,
 
-  // Decoding as Latin-1 never fails, whatever the other bytes are.
-  hasMarker: memory => strFromU8(memory, true).toLowerCase().includes(MIME_TYPE),
+  hasMarker: memory => decodeLatin1(memory).toLowerCase().includes(MIME_TYPE),
 
   decodeSpool(memory) {
     const payload = findMimePayload(memory, MIME_TYPE);
@@ -160,7 +160,11 @@ export const openPrintTagCodec: TagCodec = {
       density: getNumber(main, MAIN_KEYS.density),
       emptySpoolGrams: getNumber(main, MAIN_KEYS.emptySpoolGrams),
       diameterMm: getNumber(main, MAIN_KEYS.diameter) ?? defaultDiameterMm,
-      nozzleTemperature: getRange(main, MAIN_KEYS.minNozzleTemperature, MAIN_KEYS.maxNozzleTemperature),
+      nozzleTemperature: getRange(
+        main,
+        MAIN_KEYS.minNozzleTemperature,
+        MAIN_KEYS.maxNozzleTemperature,
+      ),
       bedTemperature: getRange(main, MAIN_KEYS.minBedTemperature, MAIN_KEYS.maxBedTemperature),
     };
   },
