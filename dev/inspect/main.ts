@@ -7,7 +7,7 @@ import { openDiskFile } from './diskFile';
 
 type Inspector = (file: OpenedFile) => Promise<unknown>;
 
-const asNumbers = (_: string, value: unknown) =>
+const replaceExactWithNumber = (_: string, value: unknown) =>
   value instanceof Exact ? value.toNumber() : value;
 
 /** Passes each file to the code the app uses, and prints one line of JSON for it. */
@@ -19,10 +19,10 @@ async function main([kind = '', ...paths]: string[]) {
   }
   const { inspect }: { inspect: Inspector } = require(`./kinds/${kind}`);
   for (const path of paths) {
-    const answer = await openDiskFile(path)
+    const result = await openDiskFile(path)
       .then(inspect)
       .catch(error => ({ error: errorText(error, String(error)) }));
-    console.log(JSON.stringify(answer, asNumbers));
+    console.log(JSON.stringify(result, replaceExactWithNumber));
   }
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Progress, Stack, Text, Touchable } from '@/components/common';
 import type { Unit } from '@/domain/records/calculationFields';
-import { qtyLeftIn, valueLeftIn, type Lot } from '@/domain/stock/queue';
+import { getLotQtyLeft, getLotValueLeft, type Lot } from '@/domain/stock/queue';
 import { getBatchUnitCost } from '@/domain/stock/summary';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccess } from '@/hooks/useReplica';
@@ -23,7 +23,7 @@ export function BatchRow({ lot, unit, decimalPlaces, isInUse, onPress }: Props) 
   const format = useFormat();
   const { seeMoney } = useAccess();
   const { batch } = lot;
-  const qtyLeft = qtyLeftIn(lot);
+  const qtyLeft = getLotQtyLeft(lot);
   const remainder = t('item.batchLeft', {
     left: format.quantity(qtyLeft, unit),
     size: format.quantity(batch.size, unit),
@@ -41,7 +41,7 @@ export function BatchRow({ lot, unit, decimalPlaces, isInUse, onPress }: Props) 
         </Text>
         {seeMoney && (
           <Text variant="strong">
-            {formatEstimate(format.money(valueLeftIn(lot, decimalPlaces)), batch.estimated)}
+            {formatEstimate(format.money(getLotValueLeft(lot, decimalPlaces)), batch.estimated)}
           </Text>
         )}
       </Stack>

@@ -3,7 +3,7 @@ import type { Records } from '../records/records';
 import { moneyPlaces } from '../records/settings';
 import { isUseOrWaste, type Entry } from './entry';
 import { getMovement } from './getStock';
-import { FifoQueue, qtyLeftIn } from './queue';
+import { FifoQueue, getLotQtyLeft } from './queue';
 
 interface EntryEffect {
   /** Negative for what left the stock. For a voided entry, the change that it would have made. */
@@ -36,7 +36,7 @@ export function getEntryEffect(records: Records, entry: Entry): EntryEffect {
     // A part-used spool adds only its remainder, at the same cost per gram.
     const queue = new FifoQueue(moneyPlaces(records));
     queue.add(movement.received, exact(entry.usedBefore ?? ZERO));
-    const qtyChange = sum(queue.open().map(qtyLeftIn));
+    const qtyChange = sum(queue.listOpenLots().map(getLotQtyLeft));
     const { cost } = queue.take(qtyChange, null);
     return { qtyChange, cost, isEstimated: movement.received.estimated, isShort: false };
   }

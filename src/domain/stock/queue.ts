@@ -35,25 +35,25 @@ export interface Taking {
   estimated: boolean;
 }
 
-function costUpTo(batch: Batch, used: Exact, places: number): Exact | null {
-  return batch.total && batch.total.times(used).over(batch.size).round(places);
+function calculateUsedCost(batch: Batch, used: Exact, decimalPlaces: number): Exact | null {
+  return batch.total && batch.total.times(used).over(batch.size).round(decimalPlaces);
 }
 
-export function qtyLeftIn({ batch, used }: Lot): Exact {
+export function getLotQtyLeft({ batch, used }: Lot): Exact {
   return batch.size.minus(used);
 }
 
-export function valueLeftIn({ batch, spent }: Lot, places: number): Exact | null {
-  return batch.total && spent && batch.total.round(places).minus(spent);
+export function getLotValueLeft({ batch, spent }: Lot, decimalPlaces: number): Exact | null {
+  return batch.total && spent && batch.total.round(decimalPlaces).minus(spent);
 }
 
 /** Batches in order of arrival; takings come from the oldest. */
 export class FifoQueue {
-  private head = 0;
+  private headIndex = 0;
   private readonly lots: Lot[];
 
   constructor(
-    private readonly places: number,
+    private readonly decimalPlaces: number,
     lots: readonly Lot[] = [],
   ) {
     this.lots = [...lots];
@@ -61,7 +61,7 @@ export class FifoQueue {
 
   add(batch: Batch, used: Exact = ZERO): void {
     if (used.compare(batch.size) < 0) {
-      this.lots.push({ batch, used, spent: costUpTo(batch, used, this.places) });
+      this.lots.push({ batch, used, spent: calculateUsedCost(batch, used, this.decimalPlaces) });
     }
   }
 
@@ -71,37 +71,39 @@ export class FifoQueue {
    */
   take(qty: Exact, newestPrice: Exact | null): Taking {
     const draws: Draw[] = [];
-    let wanted = qty;
-    while (wanted.isPositive()) {
-      const lot = this.lots[this.head];
+    let remainingQty = qty;
+    while (remainingQty.isPositive()) {
+      const lot = this.lots[this.headIndex];
       if (!lot) {
         break;
       }
       const { batch } = lot;
-      const left = qtyLeftIn(lot);
-      const empties = wanted.compare(left) >= 0;
-      const drawn = empties ? left : wanted;
-      const used = lot.used.plus(drawn);
-      const spent = costUpTo(batch, used, this.places);
-      draws.push({ batch, qty: drawn, cost: spent && lot.spent && spent.minus(lot.spent) });
-      this.lots[this.head] = { batch, used, spent };
-      this.head += empties ? 1 : 0;
-      wanted = empties ? wanted.minus(drawn) : ZERO;
+      const lotQty = getLotQtyLeft(lot);
+      const emptiesLot = remainingQty.compare(lotQty) >= 0;
+      const drawnQty = emptiesLot ? lotQty : remainingQty;
+      const used = lot.used.plus(drawnQty);
+      const spent = calculateUsedCost(batch, used, this.decimalPlaces);
+      draws.push({ batch, qty: drawnQty, cost: spent && lot.spent && spent.minus(lot.spent) });
+      this.lots[this.headIndex] = { batch, used, spent };
+      this.headIndex += emptiesLot ? 1 : 0;
+      remainingQty = emptiesLot ? remainingQty.minus(drawnQty) : ZERO;
     }
-    const short = wanted.isPositive();
-    const shortageCost = short ? newestPrice && newestPrice.times(wanted).round(this.places) : ZERO;
+    const isShort = remainingQty.isPositive();
+    const shortageCost = isShort
+      ? newestPrice && newestPrice.times(remainingQty).round(this.decimalPlaces)
+      : ZERO;
     return {
       qty,
       draws,
-      shortage: wanted,
+      shortage: remainingQty,
       shortageCost,
       cost: sumIfKnown([...draws.map(draw => draw.cost), shortageCost]),
-      estimated: short || draws.some(draw => draw.batch.estimated),
+      estimated: isShort || draws.some(draw => draw.batch.estimated),
     };
   }
 
   /** The batches that have something left, oldest first. */
-  open(): Lot[] {
-    return this.lots.slice(this.head);
+  listOpenLots(): Lot[] {
+    return this.lots.slice(this.headIndex);
   }
 }

@@ -7,7 +7,7 @@ import { resolveEntryTime } from './entryTime';
 import { findMovement, getStock, type ItemStock } from './getStock';
 import { convertGramsToMl } from './materials';
 import { collectSourceItemIds } from './productionRuns';
-import { qtyLeftIn, type Lot } from './queue';
+import { getLotQtyLeft, type Lot } from './queue';
 import { getShortageCoveringTime } from './shortages';
 
 interface Packs {
@@ -99,8 +99,10 @@ export function calculateQtyOnOtherSpools(stock: ItemStock): Exact {
   const findLotEntry = ({ batch }: Lot) =>
     findMovement(stock, { id: batch.entryId, at: batch.at })?.entry;
   const spoolSize = lotInUse.batch.size.over(findLotEntry(lotInUse)?.packCount ?? 1);
-  const fullSpoolCount = qtyLeftIn(lotInUse).over(spoolSize).ceil().minus(1);
+  const fullSpoolCount = getLotQtyLeft(lotInUse).over(spoolSize).ceil().minus(1);
   // The gain of an earlier count is a batch, but not a spool of its own.
   const laterSpools = stock.lots.slice(1).filter(lot => findLotEntry(lot)?.type === 'receipt');
-  return sum([spoolSize.times(fullSpoolCount), ...laterSpools.map(qtyLeftIn)]).round(QTY_PLACES);
+  return sum([spoolSize.times(fullSpoolCount), ...laterSpools.map(getLotQtyLeft)]).round(
+    QTY_PLACES,
+  );
 }

@@ -1,5 +1,5 @@
 import { exact, sumIfKnown, ZERO, type Exact, type Numeric } from '../numbers/exact';
-import { FifoQueue, valueLeftIn, type Batch, type Lot, type Taking } from './queue';
+import { FifoQueue, getLotValueLeft, type Batch, type Lot, type Taking } from './queue';
 
 export interface LedgerEntry {
   id: string;
@@ -131,7 +131,7 @@ export function replayLedger<Entry extends LedgerEntry>(
 
   const handlers = { receipt: addBatch, use: takeQty, waste: takeQty, count: applyCount };
   const movements = sortedEntries.map(entry => handlers[entry.type](entry, exact(entry.qty)));
-  const lots = queue.open();
-  const valueLeft = sumIfKnown(lots.map(lot => valueLeftIn(lot, decimalPlaces)));
+  const lots = queue.listOpenLots();
+  const valueLeft = sumIfKnown(lots.map(lot => getLotValueLeft(lot, decimalPlaces)));
   return { lots, qtyLeft, valueLeft, shortage, newestPrice, movements, places: decimalPlaces };
 }

@@ -4,7 +4,7 @@ import type { Records } from '../records/records';
 import { getStock, listMovementsInRange, type ItemStock } from './getStock';
 import type { Item } from './items';
 import { isLowStock } from './lowStock';
-import { qtyLeftIn, type Batch } from './queue';
+import { getLotQtyLeft, type Batch } from './queue';
 import { listUnpricedReceipts } from './receipts';
 
 const USAGE_WINDOW_DAYS = 30;
@@ -20,7 +20,7 @@ function calculateAverageCost({ lots, qtyLeft }: ItemStock): Exact | null {
     return null;
   }
   // Rounding far below the displayed precision keeps the denominator of a long sum bounded.
-  const values = lots.map(lot => getBatchUnitCost(lot.batch)?.times(qtyLeftIn(lot)).round(18));
+  const values = lots.map(lot => getBatchUnitCost(lot.batch)?.times(getLotQtyLeft(lot)).round(18));
   return sumIfKnown(values)?.over(qtyLeft) ?? null;
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { exact, sum } from '@/domain/numbers/exact';
-import { qtyLeftIn } from '@/domain/stock/queue';
+import { getLotQtyLeft } from '@/domain/stock/queue';
 import { replayLedger } from '@/domain/stock/replay';
 
 const createDecimalArbitrary = (min, max, scale) =>
@@ -56,7 +56,7 @@ test('the remainders of the batches add up to the quantity left', () => {
   fc.assert(
     fc.property(ledgerArbitrary, entries => {
       const { lots, qtyLeft } = replayLedger(entries, 2);
-      expect(sum(lots.map(qtyLeftIn)).toDecimal()).toBe(qtyLeft.toDecimal());
+      expect(sum(lots.map(getLotQtyLeft)).toDecimal()).toBe(qtyLeft.toDecimal());
     }),
   );
 });

@@ -38,7 +38,11 @@ test.each([
   ['guide', { 16: '36eeeeeeee', 23: '00656683', 31: '11223300af01f4' }, 'ABS'],
   ['guide (ASCII)', { 16: '36eeeeeeee', 23: '504c4120', 31: '11223300af01f4' }, 'PLA'],
 ])('the Elegoo %s layout is read', (_layout, fields, type) => {
-  expect(decodeSpool(buildMemory(fields))).toMatchObject({ type, color: '#112233', netAmount: 500 });
+  expect(decodeSpool(buildMemory(fields))).toMatchObject({
+    type,
+    color: '#112233',
+    netAmount: 500,
+  });
 });
 
 test.each([

@@ -30,7 +30,10 @@ describe.each(TAG_FORMATS)('%s', format => {
   });
 
   test('a corrupted tag is refused or yields a valid stock item', () => {
-    const corruptions = fc.array(fc.tuple(fc.nat(159), fc.nat(255)), { minLength: 1, maxLength: 12 });
+    const corruptions = fc.array(fc.tuple(fc.nat(159), fc.nat(255)), {
+      minLength: 1,
+      maxLength: 12,
+    });
     fc.assert(
       fc.property(createSpoolArbitrary(format), corruptions, (spool, replacements) => {
         const memory = encodeImage(format, spool);

@@ -40,7 +40,9 @@ describe.each(TAG_FORMATS)('writing %s', format => {
   });
 
   test('reports a tag that is too small', async () => {
-    await expect(writePetg(createTag(format, { capacity: 48 }), format)).rejects.toThrow('tooSmall');
+    await expect(writePetg(createTag(format, { capacity: 48 }), format)).rejects.toThrow(
+      'tooSmall',
+    );
   });
 
   test('reports a block that did not keep its data', async () => {
