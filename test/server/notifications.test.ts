@@ -108,8 +108,20 @@ describe('the trigger', () => {
 });
 
 describe('deliverNotifications', () => {
-  test('sends once when invocations repeat or overlap', async () => {
-    await Promise.all([deliverLowStock(), deliverLowStock()]);
+  test('sends once when an invocation is repeated', async () => {
+    await deliverLowStock();
+    await deliverLowStock();
+    expect(await listRecipients()).toEqual(['owner', 'storekeeper']);
+  });
+
+  test('sends on a retry after an invocation was terminated while sending', async () => {
+    await new Promise(resolve => {
+      function sendWithoutSettling() {
+        resolve();
+        return new Promise(() => {});
+      }
+      deliverLowStock(createLocalServer({ push: { send: sendWithoutSettling } }));
+    });
     await deliverLowStock();
     expect(await listRecipients()).toEqual(['owner', 'storekeeper']);
   });

@@ -1,4 +1,4 @@
-import { GrpcStatus, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { PLANS } from '@/domain/access/plans';
 import type { Member } from '@/domain/access/reading';
 import {
@@ -33,29 +33,23 @@ async function readSyncingMembers(reader: WorkshopReader, now: number): Promise<
   return members.filter(({ access }) => (access.owner ? plan.sync : plan.members));
 }
 
-/** Runs `sendMessage` unless `deliveryRef` exists. A failure deletes it, so a retry sends again. */
-async function sendOnce(
+/**
+ * Delivery is at least once: recording it first would lose the message in a crash. A duplicate has
+ * the same message id, so it replaces the original on the device.
+ */
+async function sendUnlessDelivered(
   deliveryRef: DocumentReference,
   sendMessage: () => Promise<void>,
   now: number,
-) {
-  try {
-    await deliveryRef.create({ expiresAt: Timestamp.fromMillis(now + DELIVERY_RETENTION_MS) });
-  } catch (error) {
-    if (Object(error).code === GrpcStatus.ALREADY_EXISTS) {
-      return;
-    }
-    throw error;
+): Promise<void> {
+  if ((await deliveryRef.get()).exists) {
+    return;
   }
-  try {
-    await sendMessage();
-  } catch (error) {
-    await deliveryRef.delete();
-    throw error;
-  }
+  await sendMessage();
+  await deliveryRef.set({ expiresAt: Timestamp.fromMillis(now + DELIVERY_RETENTION_MS) });
 }
 
-/** Sends each notification once to every device of every member who holds its section. */
+/** Sends each notification to every device of every member who holds its section. */
 export async function deliverNotifications(
   { firestore, services: { push } }: Server,
   workshop: FirestoreWorkshop,
@@ -82,7 +76,7 @@ export async function deliverNotifications(
       .map(({ pushToken }) => {
         const deliveryId = computeSha256(`${id} ${pushToken}`);
         const deliveryRef = workshop.ref.collection('notificationDeliveries').doc(deliveryId);
-        return sendOnce(deliveryRef, () => push.send(pushToken, message), now);
+        return sendUnlessDelivered(deliveryRef, () => push.send(pushToken, message), now);
       });
   });
   // Every delivery must settle before a failure ends the invocation.

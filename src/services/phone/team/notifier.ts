@@ -41,7 +41,12 @@ async function buildNotification(
     title: escapeText(title),
     body: escapeText(body),
     data: target,
-    android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+      onlyAlertOnce: true,
+    },
     ios: { sound: 'default' },
   };
 }
