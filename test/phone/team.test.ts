@@ -1,14 +1,21 @@
-import notifee, { AlarmType, EventType, TriggerType } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Passkey } from 'react-native-passkey';
+import { BUILT_IN_ROLES } from '@/domain/access/sections';
 import { create } from '@/domain/records/change';
 import { createPhoneGoogleSignIn } from '@/services/phone/team/googleSignIn';
 import { createPhoneNotifier } from '@/services/phone/team/notifier';
 import { phonePasskeys } from '@/services/phone/team/passkeys';
-import { printer } from '../support/records';
-import { launchApp } from './support/phoneApp';
+import { freshLink, putState } from '@/store/replicaState';
+import { entry, item, printer } from '../support/records';
+import { launchApp, services } from './support/phoneApp';
 
 const MESSAGE = {
   id: 'm1',
@@ -50,6 +57,33 @@ describe('a running print job', () => {
         expect.objectContaining({ title: 'Printing on MK4', android }),
       ),
     );
+  });
+});
+
+describe('low stock in a linked workshop with a push service', () => {
+  const membership = { workshopId: 'shop', userId: 'owner', access: BUILT_IN_ROLES.owner };
+  const link = freshLink(membership, 'upload');
+  const changes = [item('PLA', { minQty: '200' }), entry('e1', 'PLA', 'receipt', '1000')];
+
+  beforeEach(() => {
+    services.push = { register: jest.fn(), onReceive: jest.fn() };
+  });
+
+  afterEach(() => {
+    services.push = undefined;
+  });
+
+  test.each([
+    ['is left to the server on', 'webPlus', []],
+    ['is notified by the device after a downgrade to', 'pro', ['Running low: PLA']],
+  ])('%s %s', async (_title, plan, expectedTitles) => {
+    const { replica } = (await launchApp({ changes })).workshops;
+    await act(() => replica.transact(state => [putState({ ...state, plan, link })]));
+
+    await act(() => replica.commit(() => [entry('e2', 'PLA', 'use', '900')]));
+
+    const titles = notifee.displayNotification.mock.calls.map(([{ title }]) => title);
+    expect(titles).toEqual(expectedTitles);
   });
 });
 
@@ -100,6 +134,29 @@ describe('the notifier', () => {
     notifier.onPress(listener);
 
     expect(listener.mock.calls).toEqual([[MESSAGE.target]]);
+  });
+});
+
+describe('the notification permission on Android, which reports only DENIED', () => {
+  const DENIED = { authorizationStatus: AuthorizationStatus.DENIED };
+  let platform;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    notifee.getNotificationSettings.mockResolvedValueOnce(DENIED);
+  });
+
+  afterEach(() => platform.restore());
+
+  test('can be requested at first', async () => {
+    expect(await createPhoneNotifier().getPermission()).toBe('prompt');
+  });
+
+  test('stays denied after a request was refused', async () => {
+    const notifier = createPhoneNotifier();
+    notifee.requestPermission.mockResolvedValueOnce(DENIED);
+    await notifier.requestPermission();
+    expect(await notifier.getPermission()).toBe('denied');
   });
 });
 

@@ -1,4 +1,4 @@
-import { PLANS } from '@/domain/access/plans';
+import { canSync } from '@/domain/access/plans';
 import { LIST_WORKSHOPS } from '@/domain/server/syncCallables';
 import { admitMember } from '@/domain/sync/admit';
 import { AccountManager } from '@/store/account/accountManager';
@@ -20,7 +20,7 @@ async function listMemberships({ database }, userId) {
       access,
       plan,
       planUntil: null,
-      canSync: PLANS[plan].sync,
+      canSync: canSync(plan, access),
     },
   ];
 }

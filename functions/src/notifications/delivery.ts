@@ -1,5 +1,5 @@
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
-import { PLANS } from '@/domain/access/plans';
+import { canSync } from '@/domain/access/plans';
 import type { Member } from '@/domain/access/reading';
 import {
   canReceiveNotification,
@@ -24,13 +24,13 @@ async function readSyncingMembers(reader: WorkshopReader, now: number): Promise<
   if (!info) {
     return [];
   }
-  const plan = PLANS[planAt(info, now)];
+  const plan = planAt(info, now);
   const members = await Promise.all(
     rows
       .filter(row => row.status === 'active')
       .map(async row => ({ userId: row.id, access: await accessOfRole(reader, row.roleId) })),
   );
-  return members.filter(({ access }) => (access.owner ? plan.sync : plan.members));
+  return members.filter(({ access }) => canSync(plan, access));
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { PLANS } from '@/domain/access/plans';
+import { canSync } from '@/domain/access/plans';
 import { SOLE_ID } from '@/domain/records/kinds';
 import type { Membership } from '@/domain/server/syncCallables';
 import { admitMember, liveRow } from '@/domain/sync/admit';
@@ -25,7 +25,7 @@ async function readMembership(
         access,
         plan,
         planUntil: info?.planUntil ?? null,
-        canSync: access.owner ? PLANS[plan].sync : PLANS[plan].members,
+        canSync: canSync(plan, access),
       };
     });
   } catch (error) {

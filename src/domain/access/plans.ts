@@ -1,3 +1,5 @@
+import type { Access } from './sections';
+
 export const PLAN_IDS = ['lite', 'basic', 'pro', 'webPlus', 'webTeam'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 export const LIMITS = ['templates', 'activeOrders', 'machinesPerType'] as const;
@@ -26,3 +28,8 @@ export const PLANS: Record<PlanId, Plan> = {
   webPlus: { ...pro, sync: true },
   webTeam: { ...pro, sync: true, members: true },
 };
+
+/** The owner needs a web plan to sync, and any other member needs the team plan. */
+export function canSync(planId: PlanId, { owner }: Access): boolean {
+  return owner ? PLANS[planId].sync : PLANS[planId].members;
+}

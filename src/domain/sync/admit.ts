@@ -1,4 +1,4 @@
-import { PLANS, type PlanId } from '../access/plans';
+import { canSync, type PlanId } from '../access/plans';
 import type { Member } from '../access/reading';
 import { BUILT_IN_ROLES, type Access } from '../access/sections';
 import type { Kind, Row } from '../records/kinds';
@@ -47,7 +47,6 @@ export async function admitMember(
   return { userId, access, plan: planAt(info, now), pulse };
 }
 
-/** Sync needs a web plan, and anyone but the owner needs the team plan. */
 export async function admitToSync(
   reader: WorkshopReader,
   userId: string,
@@ -55,11 +54,10 @@ export async function admitToSync(
   now: number,
 ): Promise<Admitted> {
   const admitted = await admitMember(reader, userId, now);
-  const { sync, members } = PLANS[admitted.plan];
   if (protocol < PROTOCOL) {
     throw new SyncStop('outdated');
   }
-  if (!sync || !(members || admitted.access.owner)) {
+  if (!canSync(admitted.plan, admitted.access)) {
     throw new SyncStop('plan', admitted.plan);
   }
   return admitted;

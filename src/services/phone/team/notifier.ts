@@ -7,6 +7,7 @@ import notifee, {
   TriggerType,
   type Event,
   type Notification,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import {
@@ -17,7 +18,7 @@ import {
 } from '@/domain/notifications/notification';
 import { html } from '@/domain/documents/html';
 import { i18next } from '@/i18n';
-import type { Notifier, TimedMessage } from '../../team';
+import type { NotificationPermission, Notifier, TimedMessage } from '../../team';
 
 const TIMER_ID_PREFIX = 'printTimer~';
 
@@ -150,19 +151,27 @@ function createPressSubscription(): Notifier['onPress'] {
 
 /** Must be called while the entry loads: Notifee needs its background handler by then. */
 export function createPhoneNotifier(): Notifier {
+  let hasRequestedPermission = false;
+
+  function convertPermission({
+    authorizationStatus,
+  }: NotificationSettings): NotificationPermission {
+    if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
+      return 'granted';
+    }
+    // Android also reports DENIED before the first request.
+    const isUndecided =
+      Platform.OS === 'android'
+        ? !hasRequestedPermission
+        : authorizationStatus === AuthorizationStatus.NOT_DETERMINED;
+    return isUndecided ? 'prompt' : 'denied';
+  }
+
   return {
-    async getPermission() {
-      const { authorizationStatus } = await notifee.getNotificationSettings();
-      if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
-        return 'granted';
-      }
-      // Android also reports DENIED before the first request.
-      const isDenied = Platform.OS === 'ios' && authorizationStatus === AuthorizationStatus.DENIED;
-      return isDenied ? 'denied' : 'prompt';
-    },
+    getPermission: async () => convertPermission(await notifee.getNotificationSettings()),
     async requestPermission() {
-      const { authorizationStatus } = await notifee.requestPermission();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
+      hasRequestedPermission = true;
+      return convertPermission(await notifee.requestPermission());
     },
     openSettings: () => Linking.openSettings(),
     async showMessage(message) {
