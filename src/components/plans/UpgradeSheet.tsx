@@ -1,26 +1,37 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showToast } from '@/contexts/overlays';
 import { PLANS, type Limit } from '@/domain/access/plans';
 import { calculatePlanUsage, listUpgradePlans } from '@/domain/team/planUsage';
 import type { PaidPlanId } from '@/domain/team/subscriptions';
-import { useReplica } from '@/hooks/useReplica';
+import { usePlan, useReplica } from '@/hooks/useReplica';
 import { Banner, Button, Segmented, Sheet, Stack, Text } from '../common';
 import { SignInSheet } from '../signIn/SignInSheet';
 import { PlanFeatures } from './PlanFeatures';
+import { PriceNote } from './PriceNote';
 import { usePurchases } from './usePurchases';
 
 /** Sign-in and purchase both happen in sheets, so the form underneath stays mounted. */
 export function UpgradeSheet({ limit, onClose }: { limit: Limit; onClose(): void }) {
   const { t } = useTranslation('plans');
   const replica = useReplica();
+  const currentPlan = usePlan();
   const purchases = usePurchases();
   // Captured on mount, because the purchase changes the plan before the sheet closes.
-  const [initialPlan] = useState(replica.state.plan);
+  const [initialPlan] = useState(currentPlan);
   const [upgradePlans] = useState(() =>
     listUpgradePlans(initialPlan, limit, calculatePlanUsage(replica.records)[limit]),
   );
   const [selectedPlan, setSelectedPlan] = useState(upgradePlans[0] ?? 'pro');
   const [isSigningIn, setIsSigningIn] = useState(false);
+
+  // Signing in can bring a plan that the account already has, which must not be bought again.
+  useEffect(() => {
+    if (currentPlan !== initialPlan) {
+      onClose();
+      showToast({ message: t('activated', { plan: t(`${currentPlan}.name`) }) });
+    }
+  }, [currentPlan, initialPlan, onClose, t]);
 
   function renderAction() {
     if (purchases.status === 'signedOut') {
@@ -71,6 +82,7 @@ export function UpgradeSheet({ limit, onClose }: { limit: Limit; onClose(): void
         onChange={setSelectedPlan}
       />
       <PlanFeatures plan={selectedPlan} />
+      <PriceNote />
       {isSigningIn && purchases.status === 'signedOut' && (
         <SignInSheet onClose={() => setIsSigningIn(false)} />
       )}

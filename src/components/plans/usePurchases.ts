@@ -34,6 +34,17 @@ export function usePurchases(): Purchases {
     return { status: 'signedOut' };
   }
 
+  const assertEmailVerified = async () => {
+    if (user.email === null || user.emailVerified) {
+      return;
+    }
+    // The link may have been opened since the profile was loaded.
+    await cloud.reloadUser();
+    if (!accountManager.state.getState().user?.emailVerified) {
+      throw new Refusal('plans:errors.unverifiedEmail', { email: user.email });
+    }
+  };
+
   const redeemPurchase = async ({ receipt }: Purchase) => {
     const { plan } = await cloud.call(REDEEM_PURCHASE, { receipt });
     await accountManager.refresh();
@@ -46,9 +57,7 @@ export function usePurchases(): Purchases {
     status: 'ready',
     async buyPlan(plan) {
       // The server checks this too, but only after the store has charged.
-      if (user.email !== null && !user.emailVerified) {
-        throw new Refusal('signIn:errors.unverifiedEmail');
-      }
+      await assertEmailVerified();
       const purchase = await billing.purchase(plan, user.uid);
       if (!purchase) {
         return false;

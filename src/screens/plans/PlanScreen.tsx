@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Screen, Section, Text } from '@/components/common';
 import { PlanCard } from '@/components/plans/PlanCard';
 import { PlanUsageCard } from '@/components/plans/PlanUsageCard';
+import { PriceNote } from '@/components/plans/PriceNote';
 import { usePurchases } from '@/components/plans/usePurchases';
 import { PAID_PLAN_IDS } from '@/domain/team/planUsage';
 import type { PaidPlanId } from '@/domain/team/subscriptions';
@@ -31,13 +32,14 @@ export default function PlanScreen() {
         />
       )}
       <Section title={t('all')}>
+        <PriceNote />
         <PlanCard plan="lite" />
         {PAID_PLAN_IDS.map(plan => (
           <PlanCard key={plan} plan={plan} onSelect={getSelectHandler(plan)} />
         ))}
       </Section>
       <Text variant="small" tone="quiet" align="center">
-        {t('priceNote')}
+        {t('downgradeNote')}
       </Text>
       {purchases.status === 'ready' && (
         <Button variant="plain" label={t('restore')} onPress={purchases.restorePurchase} />
