@@ -1,5 +1,6 @@
 import type { Change } from '@/domain/records/change';
 import type { Services } from '@/services';
+import { findLocalSlot } from '@/store/account/slots';
 import { openStore } from '@/store/openStore';
 import { emptyWorkshop, type NewWorkshop } from '@/store/workshops';
 import { generateWorkshop, type WorkshopSize } from '../workshops/generate';
@@ -10,8 +11,7 @@ export async function devHandle(services: Services) {
   const { workshops } = store;
 
   function replaceLocal(workshop: NewWorkshop) {
-    const local = workshops.current.getState().slots.find(slot => !slot.account);
-    return workshops.add(workshop, local?.id);
+    return workshops.add(workshop, findLocalSlot(workshops)?.id);
   }
 
   return {

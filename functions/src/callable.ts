@@ -5,12 +5,9 @@ import { convertToHttpsError } from './errors';
 
 export interface Caller {
   userId: string;
-  name: string | null;
   email: string | null;
   isEmailVerified: boolean;
   phoneNumber: string | null;
-  /** When the caller last entered credentials, in milliseconds since 1970. */
-  authenticatedAt: number;
 }
 
 interface PublicCallContext {
@@ -28,11 +25,9 @@ function getCaller({ auth }: CallableRequest): Caller | null {
   }
   return {
     userId: auth.uid,
-    name: auth.token.name ?? null,
     email: auth.token.email ?? null,
     isEmailVerified: auth.token.email_verified === true,
     phoneNumber: auth.token.phone_number ?? null,
-    authenticatedAt: auth.token.auth_time * 1000,
   };
 }
 

@@ -48,7 +48,7 @@ test('a phone token issued before the account gained its address cannot invite',
   const inviteMember = createTeamFunctions(createLocalServer())[INVITE_MEMBER.name];
   const request = {
     data: { workshopId, email: 'second@example.com', roleId: 'coowner' },
-    auth: { uid: owner.userId, token: { phone_number: '+12025550100', auth_time: 0 } },
+    auth: { uid: owner.userId, token: { phone_number: '+12025550100' } },
   };
   await expect(inviteMember.run(request)).rejects.toMatchObject({
     details: { textKey: 'signIn:errors.staleSession' },

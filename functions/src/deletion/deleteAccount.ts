@@ -1,7 +1,8 @@
 import { eraseMember } from '@/domain/team/members';
 import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
-import { getPasskeysCollection, getUserRef, getWorkshopsCollection } from '../firestore/paths';
+import { getUserRef, getWorkshopsCollection } from '../firestore/paths';
 import type { Server } from '../services';
+import { readPasskeys } from '../signIn/passkeys';
 import { listWorkshopIds } from '../workshops/memberships';
 import { deleteWorkshop } from './deleteWorkshop';
 
@@ -20,8 +21,8 @@ export async function deleteAccount(
   for (const workshopId of await listWorkshopIds(firestore, userId)) {
     await eraseMember({ database: new FirestoreWorkshop(firestore, workshopId), userId, now });
   }
-  const passkeys = await getPasskeysCollection(firestore).where('userId', '==', userId).get();
-  await Promise.all(passkeys.docs.map(passkey => passkey.ref.delete()));
+  const passkeys = await readPasskeys(firestore, userId);
+  await Promise.all(passkeys.map(passkey => passkey.ref.delete()));
   await firestore.recursiveDelete(getUserRef(firestore, userId));
   await auth.deleteUser(userId);
 }

@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@/domain/refusal';
 import {
@@ -16,33 +17,32 @@ import { changeMemberRole, leaveWorkshop, removeMember } from '@/domain/team/mem
 import type { TeamContext } from '@/domain/team/permissions';
 import { deleteRole, saveRole } from '@/domain/team/roles';
 import type { Callable } from '@/domain/server/callable';
-import { createCallable, type Caller } from '../callable';
+import { createCallable } from '../callable';
 import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
 import type { Server } from '../services';
 import { getDisplayName, readVerifiedUser } from '../signIn/users';
 import { listInvitations, sendInvitationMail } from './invitations';
+
+function getInvitee(user: UserRecord) {
+  if (!user.email) {
+    throw new Refusal('team:errors.invalidInvitation');
+  }
+  return { verifiedEmail: user.email.toLowerCase(), name: getDisplayName(user) };
+}
 
 export function createTeamFunctions(server: Server) {
   const { firestore, auth } = server;
 
   function createTeamCallable<Request extends { workshopId: string }, Response>(
     callable: Callable<Request, Response>,
-    handleRequest: (request: Request, context: TeamContext, caller: Caller) => Promise<Response>,
+    handleRequest: (request: Request, context: TeamContext, user: UserRecord) => Promise<Response>,
   ) {
     return createCallable(callable, async (request, { caller, now }) => {
       // A token from before an account takeover must not be able to grant lasting access.
-      await readVerifiedUser(auth, caller);
+      const user = await readVerifiedUser(auth, caller);
       const database = new FirestoreWorkshop(firestore, request.workshopId);
-      return handleRequest(request, { database, userId: caller.userId, now }, caller);
+      return handleRequest(request, { database, userId: user.uid, now }, user);
     });
-  }
-
-  async function readInvitee(caller: Caller) {
-    const user = await readVerifiedUser(auth, caller);
-    if (!user.email) {
-      throw new Refusal('team:errors.invalidInvitation');
-    }
-    return { verifiedEmail: user.email.toLowerCase(), name: getDisplayName(user) };
   }
 
   return {
@@ -59,13 +59,12 @@ export function createTeamFunctions(server: Server) {
       }
       return { invitations: await listInvitations(firestore, caller.email.toLowerCase(), now) };
     }),
-    ...createTeamCallable(ACCEPT_INVITATION, async ({ invitationId }, context, caller) =>
-      acceptInvitation(context, { invitationId, ...(await readInvitee(caller)) }),
+    ...createTeamCallable(ACCEPT_INVITATION, ({ invitationId }, context, user) =>
+      acceptInvitation(context, { invitationId, ...getInvitee(user) }),
     ),
-    ...createTeamCallable(DECLINE_INVITATION, async ({ invitationId }, context, caller) => {
-      const { verifiedEmail } = await readInvitee(caller);
-      await declineInvitation(context, invitationId, verifiedEmail);
-    }),
+    ...createTeamCallable(DECLINE_INVITATION, ({ invitationId }, context, user) =>
+      declineInvitation(context, invitationId, getInvitee(user).verifiedEmail),
+    ),
     ...createTeamCallable(CHANGE_MEMBER_ROLE, ({ memberId, roleId }, context) =>
       changeMemberRole(context, memberId, roleId),
     ),

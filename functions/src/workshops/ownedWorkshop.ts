@@ -2,7 +2,6 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Row } from '@/domain/records/kinds';
 import { nextStamp } from '@/domain/records/stamp';
 import { commitOf, type WorkshopInfo } from '@/domain/sync/database';
-import type { Caller } from '../callable';
 import { getPulseRef, getWorkshopsCollection } from '../firestore/paths';
 import { encodeRecord } from '../firestore/recordDocument';
 
@@ -12,14 +11,14 @@ import { encodeRecord } from '../firestore/recordDocument';
  */
 export function ensureOwnedWorkshop(
   firestore: Firestore,
-  owner: Pick<Caller, 'userId' | 'name' | 'email'>,
+  owner: { userId: string; name: string; email: string | null },
   now: number,
 ): Promise<string> {
   const workshops = getWorkshopsCollection(firestore);
   const member: Row<'member'> = {
     id: owner.userId,
     created: nextStamp(null, now, 'server'),
-    name: owner.name ?? '',
+    name: owner.name,
     email: owner.email ?? '',
     roleId: 'owner',
     status: 'active',

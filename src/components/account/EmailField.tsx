@@ -1,12 +1,10 @@
 import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { normalizeAddress } from '@/domain/signIn/address';
 import { FormText } from '../form';
 
 type Props<Values extends FieldValues> = Omit<ComponentProps<typeof FormText<Values>>, 'label'>;
-
-const emailSchema = z.email({ pattern: z.regexes.html5Email });
 
 export function EmailField<Values extends FieldValues>(props: Props<Values>) {
   const { t } = useTranslation('account');
@@ -15,7 +13,7 @@ export function EmailField<Values extends FieldValues>(props: Props<Values>) {
       {...props}
       label={t('signIn.email')}
       required
-      check={email => (emailSchema.safeParse(email).success ? undefined : t('errors.invalidEmail'))}
+      check={text => (normalizeAddress('email', text) ? undefined : t('errors.invalidEmail'))}
       inputMode="email"
       autoComplete="email"
       textContentType="username"

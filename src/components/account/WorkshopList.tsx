@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@/contexts/appContext';
 import type { Membership } from '@/domain/server/syncCallables';
 import { useAccountManager } from '@/hooks/useAccount';
-import { openLocalWorkshop } from '@/store/account/slots';
+import { findAccountSlot, openLocalWorkshop } from '@/store/account/slots';
 import { RowGroup, Section } from '../common';
 import { WorkshopRow } from './WorkshopRow';
 
@@ -19,13 +19,8 @@ export function WorkshopList({ userId, memberships }: Props) {
   const { workshops } = useApp();
   const manager = useAccountManager();
   const { slots, activeId } = useStore(workshops.current);
-  const localSlot = slots.find(slot => slot.account === null);
-
-  function findSlot({ workshopId }: Membership) {
-    return slots.find(
-      ({ account }) => account?.userId === userId && account.workshopId === workshopId,
-    );
-  }
+  const localSlot = findAccountSlot(slots, null);
+  const findSlot = ({ workshopId }: Membership) => findAccountSlot(slots, { userId, workshopId });
 
   // An owned workshop that has never synced only holds the plan; its records are the local ones.
   function isListed(membership: Membership): boolean {

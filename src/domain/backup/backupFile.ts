@@ -2,6 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { dayOf } from '../days';
 import type { MadeFile, OpenedFile } from '../files';
+import type { StampedChange } from '../records/change';
 import { recreate, USER_KINDS } from '../records/copy';
 import { instant } from '../records/field';
 import { SOLE_ID, type AnyRow, type Kind } from '../records/kinds';
@@ -34,15 +35,15 @@ const bodySchema = z.object({
   records: z.record(z.string(), z.array(z.unknown())),
 });
 
-/** Drops field stamps, the author, the revision and server-owned fields from `row`. */
-function stripSyncMetadata(kind: Kind, row: AnyRow): AnyRow {
-  return { id: row.id, created: row.created, ...recreate(kind, row).fields };
+/** The row has no field stamps, author, revision or server-owned fields. */
+function buildBackupRow({ id, stamp, fields }: StampedChange): AnyRow {
+  return { id, created: stamp, ...fields };
 }
 
 export function writeBackup(records: Records, now: number): MadeFile {
   const rowsByKind: Partial<Record<Kind, AnyRow[]>> = {};
   for (const kind of USER_KINDS) {
-    rowsByKind[kind] = records.all(kind).map(row => stripSyncMetadata(kind, { ...row }));
+    rowsByKind[kind] = records.all(kind).map(row => buildBackupRow(recreate(kind, { ...row })));
   }
   const content = { app: APP_ID, format: BACKUP_FORMAT, createdAt: now, records: rowsByKind };
   return {
@@ -70,15 +71,13 @@ async function parseJsonFile(file: OpenedFile): Promise<unknown> {
 }
 
 function validateRecord(kind: Kind, value: unknown): BackupRecord {
-  const row = stripSyncMetadata(kind, Object(value));
-  if (typeof row.created !== 'string' || !STAMP_PATTERN.test(row.created)) {
-    throw new Refusal('backup:errors.invalidRecord', { kind, field: 'created' });
-  }
-  const field = invalidField(recreate(kind, row));
+  const change = recreate(kind, Object(value));
+  const hasValidStamp = typeof change.stamp === 'string' && STAMP_PATTERN.test(change.stamp);
+  const field = hasValidStamp ? invalidField(change) : 'created';
   if (field) {
     throw new Refusal('backup:errors.invalidRecord', { kind, field });
   }
-  return { kind, row };
+  return { kind, row: buildBackupRow(change) };
 }
 
 /** Validates every record in `file`. Throws a `Refusal` that names the first error. */

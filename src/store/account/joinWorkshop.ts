@@ -5,9 +5,9 @@ import type { Slot, Workshops } from '../workshops';
 import type { UserSession } from './accountServer';
 import {
   addEmptySlot,
+  findAccountSlot,
   findLocalSlot,
   getActiveSlot,
-  listUserSlots,
   loadReplica,
   openSlot,
 } from './slots';
@@ -59,19 +59,14 @@ export async function linkForUpload(
 export async function joinWorkshop(context: AccountContext, membership: Membership): Promise<void> {
   const { workshops, userId } = context;
   const { workshopId, access, plan } = membership;
-  const storedSlot = listUserSlots(workshops, userId).find(
-    ({ account }) => account?.workshopId === workshopId,
-  );
+  const account = { userId, workshopId };
+  const storedSlot = findAccountSlot(workshops.current.getState().slots, account);
   const slot = storedSlot ?? (await claimLocalSlot(context, membership));
   if (slot) {
     await openSlot(workshops, slot);
     await linkForUpload(context, membership);
     return;
   }
-  const link = freshLink({ userId, workshopId, access }, 'download');
-  await addEmptySlot(workshops, {
-    account: { userId, workshopId },
-    rows: [],
-    state: { plan, link },
-  });
+  const link = freshLink({ ...account, access }, 'download');
+  await addEmptySlot(workshops, { account, rows: [], state: { plan, link } });
 }

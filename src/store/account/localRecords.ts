@@ -1,33 +1,23 @@
 import { mayChange } from '@/domain/access/writing';
-import { recreate, USER_KINDS } from '@/domain/records/copy';
+import { recreate } from '@/domain/records/copy';
 import { SOLE_ID } from '@/domain/records/kinds';
 import { fieldsOf } from '@/domain/records/merge';
-import { settingsOf } from '@/domain/records/settings';
+import { settingsOf, updateSettings } from '@/domain/records/settings';
 import { Refusal } from '@/domain/refusal';
 import { commitInBulk } from '../commitInBulk';
 import type { Replica } from '../replica';
+import { listUserRecords } from '../userRecords';
 import type { Workshops } from '../workshops';
 import { eraseSlot, findLocalSlot, loadReplica } from './slots';
 
-/** Lists the stored records that an upload carries. */
-export function listUserRecords(replica: Replica) {
-  return USER_KINDS.flatMap(kind =>
-    replica
-      .storedRows(kind)
-      .filter(row => !row.deleted)
-      .map(row => ({ kind, row })),
-  );
-}
-
-/** Every workshop has a settings record, so it does not count as content. */
-function listContentRecords(replica: Replica) {
-  return listUserRecords(replica).filter(({ kind }) => kind !== 'settings');
-}
-
-/** Counts the records in the workshop that belongs to no account. */
+/** Counts the records of the workshop that belongs to no account, except its settings. */
 export async function countLocalRecords(workshops: Workshops): Promise<number> {
   const localSlot = findLocalSlot(workshops);
-  return localSlot ? listContentRecords(await loadReplica(workshops, localSlot)).length : 0;
+  if (!localSlot) {
+    return 0;
+  }
+  const records = listUserRecords(await loadReplica(workshops, localSlot));
+  return records.filter(({ kind }) => kind !== 'settings').length;
 }
 
 /** Copies each setting of `source` that is empty in `target`. */
@@ -37,8 +27,7 @@ function copyMissingSettings(source: Replica, target: Replica): Promise<void> {
   const missingFields = Object.entries(sourceSettings ? fieldsOf(sourceSettings) : {}).filter(
     ([name]) => (targetSettings[name] ?? '') === '',
   );
-  const fields = Object.fromEntries(missingFields);
-  return target.commit(() => [{ op: 'update', kind: 'settings', id: SOLE_ID, fields }]);
+  return target.commit(() => updateSettings(Object.fromEntries(missingFields)));
 }
 
 /**

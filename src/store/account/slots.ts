@@ -16,6 +16,16 @@ export function listUserSlots(workshops: Workshops, userId: string): Slot[] {
   return workshops.current.getState().slots.filter(slot => slot.account?.userId === userId);
 }
 
+export function findAccountSlot(
+  slots: readonly Slot[],
+  account: Slot['account'],
+): Slot | undefined {
+  return slots.find(
+    slot =>
+      slot.account?.userId === account?.userId && slot.account?.workshopId === account?.workshopId,
+  );
+}
+
 export async function loadReplica(workshops: Workshops, slot: Slot): Promise<Replica> {
   return slot.id === getActiveSlot(workshops)?.id ? workshops.replica : workshops.read(slot.id);
 }
@@ -29,11 +39,7 @@ export async function addEmptySlot(workshops: Workshops, workshop: NewWorkshop):
   await workshops.add(workshop);
   const addedId = workshops.current.getState().activeId;
   await workshops.rearrange(index => {
-    const firstSlot = index.slots.find(
-      ({ account }) =>
-        account?.userId === workshop.account?.userId &&
-        account?.workshopId === workshop.account?.workshopId,
-    );
+    const firstSlot = findAccountSlot(index.slots, workshop.account);
     if (!firstSlot || firstSlot.id === addedId) {
       return index;
     }

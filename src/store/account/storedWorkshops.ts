@@ -1,9 +1,9 @@
 import type { Membership } from '@/domain/server/syncCallables';
 import type { Replica } from '../replica';
 import { waitingEntries } from '../sync/send';
+import { listUserRecords } from '../userRecords';
 import type { Workshops } from '../workshops';
 import { findMembership } from './applyMemberships';
-import { listUserRecords } from './localRecords';
 import { eraseSlot, listUserSlots, loadReplica } from './slots';
 
 /** Counts the change sets in the outbox, plus the records that remain of the first upload. */

@@ -1,5 +1,5 @@
 import type { ChangeSet } from '@/domain/records/change';
-import { recreate, USER_KINDS } from '@/domain/records/copy';
+import { recreate } from '@/domain/records/copy';
 import {
   firstPush,
   PROTOCOL,
@@ -21,6 +21,7 @@ import {
   type SyncNotice,
 } from '../replicaState';
 import type { TableWrite } from '../storage/tableStore';
+import { listUserRecords } from '../userRecords';
 
 export function linkOf(replica: Replica): SyncLink {
   if (!replica.state.link) {
@@ -79,13 +80,7 @@ export async function uploadStored(
   if (done === null) {
     return;
   }
-  const records = USER_KINDS.flatMap(kind =>
-    replica
-      .storedRows(kind)
-      .filter(row => !row.deleted)
-      .sort((a, b) => (a.id < b.id ? -1 : 1))
-      .map(row => ({ kind, row })),
-  );
+  const records = listUserRecords(replica);
   while (done !== null) {
     const from: number = done;
     onProgress(from, records.length);
