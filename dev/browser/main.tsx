@@ -2,10 +2,10 @@ import { createRoot } from 'react-dom/client';
 import { browserServices } from '@/services/browser';
 import { mountApp } from '../../web/mount';
 import { DevPanel } from '../panel/DevPanel';
-import { withStandIns } from '../standIns/browser';
+import { addStandIns } from '../standIns/browser';
 import { devHandle } from './handle';
 
-const services = withStandIns(browserServices());
+const services = addStandIns(browserServices());
 mountApp(services);
 
 window.layerworth = devHandle(services);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { queryMailbox } from '../standIns/team/browser';
+import { queryMailbox } from '../standIns/browser';
 
 const MAX_ENTRY_COUNT = 5;
 

@@ -3,6 +3,6 @@ import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import { phoneServices } from '@/services/phone';
 import { registerApp } from '../../registerApp';
-import { withStandIns } from '../standIns/phone';
+import { addStandIns } from '../standIns/phone';
 
-registerApp(withStandIns(phoneServices()));
+registerApp(addStandIns(phoneServices()));

@@ -2,7 +2,7 @@ import { readFile } from '@dr.pogodin/react-native-fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
-import { addDocumentStandIns } from '../../dev/standIns/documents/phone';
+import { fileMediaStore } from '../../dev/standIns/documents/phone';
 import { createTaxedLine } from '../support/orders';
 import { order } from '../support/records';
 import { launchApp, services } from './support/phoneApp';
@@ -36,13 +36,12 @@ test('a quote is shared as a PDF file named after its number', async () => {
 });
 
 test('an issued PDF is archived in the media store', async () => {
-  const { mediaStore } = addDocumentStandIns(services);
-  services.mediaStore = mediaStore;
+  services.mediaStore = fileMediaStore;
 
   const records = await pressQuoteButton();
 
   await waitFor(async () => {
-    const url = await mediaStore.getUrl(`documents/${records.all('document')[0].id}.pdf`);
+    const url = await fileMediaStore.getUrl(`documents/${records.all('document')[0].id}.pdf`);
     expect(await readFile(url)).toBe(PDF_CONTENT);
   });
 });

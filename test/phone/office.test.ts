@@ -1,9 +1,8 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import NativeContacts from 'react-native-contacts';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { createPhoneOfficeServices } from '@/services/phone/office';
-
-const { addressBook, logoPicker } = createPhoneOfficeServices();
+import { phoneAddressBook } from '@/services/phone/addressBook';
+import { phoneLogoPicker } from '@/services/phone/logoPicker';
 
 describe('the address book', () => {
   afterEach(() => jest.restoreAllMocks());
@@ -14,7 +13,7 @@ describe('the address book', () => {
     ['denied', false],
   ])('reports the iOS permission %s as %s', async (permission, expected) => {
     NativeContacts.requestPermission.mockResolvedValue(permission);
-    expect(await addressBook.requestPermission()).toBe(expected);
+    expect(await phoneAddressBook.requestPermission()).toBe(expected);
   });
 
   test.each([
@@ -24,7 +23,7 @@ describe('the address book', () => {
   ])('reports the Android permission %s as %s', async (permission, expected) => {
     jest.replaceProperty(Platform, 'OS', 'android');
     jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(permission);
-    expect(await addressBook.requestPermission()).toBe(expected);
+    expect(await phoneAddressBook.requestPermission()).toBe(expected);
   });
 
   test.each([
@@ -35,7 +34,7 @@ describe('the address book', () => {
     NativeContacts.getAllWithoutPhotos.mockResolvedValue([
       { recordID: '1', phoneNumbers: [{ number: '555 0132' }], emailAddresses: [], ...nameFields },
     ]);
-    expect(await addressBook.listContacts()).toEqual([
+    expect(await phoneAddressBook.listContacts()).toEqual([
       { id: '1', name: expectedName, phones: ['555 0132'], emails: [] },
     ]);
   });
@@ -44,16 +43,16 @@ describe('the address book', () => {
 describe('the logo picker', () => {
   test('resolves to the base64 of the selected image', async () => {
     launchImageLibrary.mockResolvedValue({ assets: [{ base64: '/9j/4AAQ' }] });
-    expect(await logoPicker.pickImage()).toBe('/9j/4AAQ');
+    expect(await phoneLogoPicker.pickImage()).toBe('/9j/4AAQ');
   });
 
   test('resolves to null when cancelled', async () => {
     launchImageLibrary.mockResolvedValue({ didCancel: true });
-    expect(await logoPicker.pickImage()).toBeNull();
+    expect(await phoneLogoPicker.pickImage()).toBeNull();
   });
 
   test('rejects when the library reports an error', async () => {
     launchImageLibrary.mockResolvedValue({ errorCode: 'permission' });
-    await expect(logoPicker.pickImage()).rejects.toThrow('permission');
+    await expect(phoneLogoPicker.pickImage()).rejects.toThrow('permission');
   });
 });

@@ -1,11 +1,10 @@
-import type { Services } from '@/services';
 import type { MediaStore } from '@/services/documents';
 
 const openCache = () => caches.open('layerworth-media');
 const getCachePath = (key: string) => `/media/${key}`;
 
 /** Keeps media in the browser's Cache Storage. */
-const cacheMediaStore: MediaStore = {
+export const cacheMediaStore: MediaStore = {
   async put(key, { bytes, mimeType }) {
     const cache = await openCache();
     const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeType });
@@ -23,7 +22,3 @@ const cacheMediaStore: MediaStore = {
     await cache.delete(getCachePath(key));
   },
 };
-
-export function addDocumentStandIns(services: Services): Services {
-  return { ...services, mediaStore: cacheMediaStore };
-}

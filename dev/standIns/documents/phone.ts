@@ -6,13 +6,12 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'base64-js';
-import type { Services } from '@/services';
 import type { MediaStore } from '@/services/documents';
 
 const getFilePath = (key: string) => `${DocumentDirectoryPath}/media/${key}`;
 
 /** Keeps media in the app's documents directory. */
-const fileMediaStore: MediaStore = {
+export const fileMediaStore: MediaStore = {
   async put(key, { bytes }) {
     const filePath = getFilePath(key);
     await mkdir(filePath.slice(0, filePath.lastIndexOf('/')));
@@ -31,7 +30,3 @@ const fileMediaStore: MediaStore = {
     }
   },
 };
-
-export function addDocumentStandIns(services: Services): Services {
-  return { ...services, mediaStore: fileMediaStore };
-}

@@ -1,15 +1,16 @@
-import { browserTabs } from './tabs';
+import { lazy } from 'react';
 import type { Services } from '..';
 import { systemDevice } from '../systemDevice';
 import { systemLocale } from '../systemLocale';
+import { createBrowserCloudServices } from './cloud';
 import { browserFiles } from './files';
+import { browserLogoPicker } from './logoPicker';
+import { droppedFiles } from './models/droppedFiles';
+import { browserPdf } from './pdf';
+import { browserTabs } from './tabs';
+import { createBrowserTeamServices } from './team';
 import { browserTextSharing } from './textSharing';
 import { browserTouchScrollGuard } from './touchScrollGuard';
-import { createBrowserModelServices } from './models';
-import { createBrowserDocumentServices } from './documents';
-import { createBrowserOfficeServices } from './office';
-import { createBrowserCloudServices } from './cloud';
-import { createBrowserTeamServices } from './team';
 
 export function browserServices(): Services {
   return {
@@ -18,9 +19,10 @@ export function browserServices(): Services {
     files: browserFiles,
     textSharing: browserTextSharing,
     touchScrollGuard: browserTouchScrollGuard,
-    ...createBrowserModelServices(),
-    ...createBrowserDocumentServices(),
-    ...createBrowserOfficeServices(),
+    incomingFiles: droppedFiles,
+    ModelCanvas: lazy(() => import('./models/ModelScene')),
+    pdf: browserPdf,
+    logoPicker: browserLogoPicker,
     ...createBrowserCloudServices(),
     ...createBrowserTeamServices(),
   };

@@ -1,15 +1,22 @@
+import { Platform } from 'react-native';
 import { soleWriter } from '@/store/device';
 import type { Services } from '..';
 import { systemDevice } from '../systemDevice';
 import { systemLocale } from '../systemLocale';
-import { phoneFiles } from './files';
-import { phoneTextSharing } from './textSharing';
-import { createPhoneModelServices } from './models';
-import { createPhoneDocumentServices } from './documents';
-import { createPhoneOfficeServices } from './office';
+import { phoneAddressBook } from './addressBook';
 import { createPhoneCloudServices } from './cloud';
+import { phoneFiles } from './files';
+import { phoneBiometrics } from './hardware/biometrics';
+import { phoneCamera } from './hardware/camera';
+import { phoneNfc } from './hardware/nfc';
+import { phoneQuickActions } from './hardware/quickActions';
+import { androidWidgets } from './hardware/widgets';
+import { phoneLogoPicker } from './logoPicker';
+import { sharedFiles } from './models/sharedFiles';
+import { WebViewCanvas } from './models/WebViewCanvas';
+import { phonePdf } from './pdf';
 import { createPhoneTeamServices } from './team';
-import { createPhoneHardwareServices } from './hardware';
+import { phoneTextSharing } from './textSharing';
 
 export function phoneServices(): Services {
   return {
@@ -17,11 +24,17 @@ export function phoneServices(): Services {
     locale: systemLocale(),
     files: phoneFiles,
     textSharing: phoneTextSharing,
-    ...createPhoneModelServices(),
-    ...createPhoneDocumentServices(),
-    ...createPhoneOfficeServices(),
+    incomingFiles: sharedFiles,
+    ModelCanvas: WebViewCanvas,
+    pdf: phonePdf,
+    addressBook: phoneAddressBook,
+    logoPicker: phoneLogoPicker,
+    biometrics: phoneBiometrics,
+    camera: phoneCamera,
+    nfc: phoneNfc,
+    quickActions: phoneQuickActions,
+    widgets: Platform.OS === 'android' ? androidWidgets : undefined,
     ...createPhoneCloudServices(),
     ...createPhoneTeamServices(),
-    ...createPhoneHardwareServices(),
   };
 }

@@ -2,8 +2,8 @@ import { unlink } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { getCountry } from 'react-native-localize';
-import type { PdfService } from '../../documents';
-import { phoneFiles } from '../files';
+import type { PdfService } from '../documents';
+import { phoneFiles } from './files';
 
 const A4_POINTS = { width: 595, height: 842 };
 const LETTER_POINTS = { width: 612, height: 792 };

@@ -1,6 +1,6 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import { LOGO_BOUNDS } from '@/domain/branding/logo';
-import type { LogoPicker } from '../../office';
+import type { LogoPicker } from '../office';
 
 export const phoneLogoPicker: LogoPicker = {
   async pickImage() {

@@ -1,7 +1,7 @@
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import NativeContacts, { type Contact as NativeContact } from 'react-native-contacts';
 import type { Contact } from '@/domain/clients/contacts';
-import type { AddressBook } from '../../office';
+import type { AddressBook } from '../office';
 
 /** `displayName` is set on Android only, and a company's card has no personal name. */
 function getContactName(contact: NativeContact): string {

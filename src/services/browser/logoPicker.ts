@@ -1,8 +1,8 @@
 import { isWithinLogoLimit, LOGO_BOUNDS } from '@/domain/branding/logo';
 import type { OpenedFile } from '@/domain/files';
 import { Refusal } from '@/domain/refusal';
-import type { LogoPicker } from '../../office';
-import { browserFiles } from '../files';
+import type { LogoPicker } from '../office';
+import { browserFiles } from './files';
 
 const MAX_SOURCE_MEGABYTES = 30;
 const DOWNSCALE_FACTOR = 0.8;

@@ -1,4 +1,4 @@
-import type { PdfService } from '../../documents';
+import type { PdfService } from '../documents';
 
 const PRINT_FRAME_ID = 'print-frame';
 

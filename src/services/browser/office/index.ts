@@ -1,6 +1,0 @@
-import type { OfficeServices } from '../../office';
-import { browserLogoPicker } from './logoPicker';
-
-export function createBrowserOfficeServices(): OfficeServices {
-  return { logoPicker: browserLogoPicker };
-}
