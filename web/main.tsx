@@ -1,4 +1,4 @@
-import { browserServices } from '@/services/browser';
+import { createBrowserServices } from '@/services/browser';
 import { mountApp } from './mount';
 
-mountApp(browserServices());
+mountApp(createBrowserServices());

@@ -6,7 +6,7 @@ import { emptyWorkshop, type NewWorkshop } from '@/store/workshops';
 import { generateWorkshop, type WorkshopSize } from '../workshops/generate';
 
 /** What the dev panel, the browser tests and the benchmarks drive the app through. */
-export async function devHandle(services: Services) {
+export async function createDevHandle(services: Services) {
   const store = await openStore(services.device, services.locale.currency);
   const { workshops } = store;
 
@@ -29,7 +29,7 @@ export async function devHandle(services: Services) {
   };
 }
 
-export type DevHandle = Awaited<ReturnType<typeof devHandle>>;
+export type DevHandle = Awaited<ReturnType<typeof createDevHandle>>;
 
 declare global {
   interface Window {

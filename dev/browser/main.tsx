@@ -1,14 +1,14 @@
 import { createRoot } from 'react-dom/client';
-import { browserServices } from '@/services/browser';
+import { createBrowserServices } from '@/services/browser';
 import { mountApp } from '../../web/mount';
 import { DevPanel } from '../panel/DevPanel';
 import { addStandIns } from '../standIns/browser';
-import { devHandle } from './handle';
+import { createDevHandle } from './handle';
 
-const services = addStandIns(browserServices());
+const services = addStandIns(createBrowserServices());
 mountApp(services);
 
-window.layerworth = devHandle(services);
+window.layerworth = createDevHandle(services);
 window.layerworth.then(
   handle =>
     createRoot(document.getElementById('dev-panel') as HTMLElement).render(

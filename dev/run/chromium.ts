@@ -2,8 +2,10 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 export function findOnPath(...names: string[]): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  return names.flatMap(name => folders.map(folder => join(folder, name))).find(existsSync);
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  return names
+    .flatMap(name => directories.map(directory => join(directory, name)))
+    .find(existsSync);
 }
 
 export function chromiumLaunchOptions() {

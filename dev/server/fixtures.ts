@@ -4,7 +4,7 @@ import type { PlanId } from '@/domain/access/plans';
 import { create, upsert, type Change } from '@/domain/records/change';
 import { firstSettings } from '@/domain/records/firstSettings';
 import { SOLE_ID, type AnyRow, type Fields, type Kind } from '@/domain/records/kinds';
-import { commitOf } from '@/domain/sync/database';
+import { buildCommit } from '@/domain/sync/database';
 import type { Pulse } from '@/domain/sync/protocol';
 import { commitServerChanges } from '@/domain/sync/serverChanges';
 import { inChunks } from '@/store/storage/values';
@@ -47,7 +47,7 @@ export class TestWorkshop {
 
   setPlan(plan: PlanId, planUntil: number | null = null): Promise<void> {
     return this.database.write(async reader => {
-      const { pulse, rows } = commitOf(reader.pulse as Pulse, []);
+      const { pulse, rows } = buildCommit(reader.pulse as Pulse, []);
       const nextPulse = { ...pulse, epoch: pulse.epoch + 1 };
       return { result: undefined, commit: { pulse: nextPulse, rows, info: { plan, planUntil } } };
     });
@@ -66,7 +66,7 @@ export class TestWorkshop {
       const writes = chunk.map(write => ({ ...write, bulk: true }));
       await this.database.write(async ({ pulse }) => ({
         result: undefined,
-        commit: commitOf(pulse as Pulse, writes),
+        commit: buildCommit(pulse as Pulse, writes),
       }));
     }
   }

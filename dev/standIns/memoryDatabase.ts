@@ -26,10 +26,10 @@ export class MemoryDatabase implements WorkshopDatabase {
     return [...(this.tables[kind]?.values() ?? [])];
   }
 
-  read<Result>(work: (reader: WorkshopReader) => Promise<Result>): Promise<Result> {
+  read<Result>(callback: (reader: WorkshopReader) => Promise<Result>): Promise<Result> {
     const { pulse, tables, info } = this;
     const all = (kind: Kind) => [...(tables[kind]?.values() ?? [])];
-    return work({
+    return callback({
       pulse,
       info: async () => info,
       device: async key => this.devices.get(key),
@@ -47,12 +47,12 @@ export class MemoryDatabase implements WorkshopDatabase {
   }
 
   async write<Result>(
-    work: (reader: WorkshopReader) => Promise<Decision<Result>>,
+    callback: (reader: WorkshopReader) => Promise<Decision<Result>>,
   ): Promise<Result> {
     const { pulse } = this;
-    const { result, commit } = await this.read(work);
+    const { result, commit } = await this.read(callback);
     if (pulse !== this.pulse) {
-      return this.write(work);
+      return this.write(callback);
     }
     if (commit) {
       this.apply(commit);
@@ -60,13 +60,13 @@ export class MemoryDatabase implements WorkshopDatabase {
     return result;
   }
 
-  /** Copies the tables it alters, so that reads under way keep their moment. */
+  /** Copies the tables that it changes, so that pending reads keep their snapshot. */
   private apply(commit: Commit): void {
-    const altered: typeof this.tables = {};
+    const changedTables: typeof this.tables = {};
     for (const { kind, row } of commit.rows) {
-      (altered[kind] ??= new Map(this.tables[kind])).set(row.id, row);
+      (changedTables[kind] ??= new Map(this.tables[kind])).set(row.id, row);
     }
-    this.tables = { ...this.tables, ...altered };
+    this.tables = { ...this.tables, ...changedTables };
     this.pulse = commit.pulse;
     this.info = { ...this.info, ...commit.info };
     if (commit.device) {

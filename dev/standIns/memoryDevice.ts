@@ -1,4 +1,4 @@
-import { soleWriter, type Device, type KeyValueStorage } from '@/store/device';
+import { createSingleWriter, type Device, type KeyValueStorage } from '@/store/device';
 import { seededRandom } from '../workshops/random';
 
 export function memoryStorage(values = new Map<string, string>()): KeyValueStorage {
@@ -11,16 +11,16 @@ export function memoryStorage(values = new Map<string, string>()): KeyValueStora
   };
 }
 
-let devicesMade = 0;
+let deviceCount = 0;
 
 /** A device for tests and benchmarks in Node. */
 export function memoryDevice(parts: Partial<Device> = {}): Device {
-  devicesMade += 1;
+  deviceCount += 1;
   return {
     storage: memoryStorage(),
-    writers: soleWriter(),
+    writers: createSingleWriter(),
     now: () => Date.now(),
-    randomBytes: seededRandom(devicesMade).bytes,
+    randomBytes: seededRandom(deviceCount).bytes,
     ...parts,
   };
 }

@@ -7,7 +7,7 @@ export const AppContext = createContext<(Store & { services: Services }) | null>
 export function useApp() {
   const app = useContext(AppContext);
   if (!app) {
-    throw new Error('Used outside <App>');
+    throw new Error('useApp must be called inside <App>');
   }
   return app;
 }

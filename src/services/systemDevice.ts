@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device, Writers } from '@/store/device';
 
 /** Storage is SQLite on phones and IndexedDB in browsers. */
-export function systemDevice(writers: Writers): Device {
+export function createSystemDevice(writers: Writers): Device {
   return {
     storage: createAsyncStorage('layerworth'),
     writers,

@@ -1,5 +1,5 @@
 import type { Change } from '@/domain/records/change';
-import { firstPush, SYNC_LIMITS } from '@/domain/sync/protocol';
+import { takePushBatch, SYNC_LIMITS } from '@/domain/sync/protocol';
 import type { Replica } from './replica';
 
 /**
@@ -9,15 +9,17 @@ import type { Replica } from './replica';
 export async function commitInBulk(
   replica: Replica,
   groups: readonly Change[][],
-  onProgress?: (done: number, total: number) => void,
+  onProgress?: (savedCount: number, totalCount: number) => void,
 ): Promise<void> {
-  let done = 0;
-  while (done < groups.length) {
-    const next = firstPush(
-      groups.slice(done, done + SYNC_LIMITS.changesPerPush).map(changes => ({ changes })),
+  let savedCount = 0;
+  while (savedCount < groups.length) {
+    const batch = takePushBatch(
+      groups
+        .slice(savedCount, savedCount + SYNC_LIMITS.changesPerPush)
+        .map(changes => ({ changes })),
     );
-    await replica.commit(() => next.flatMap(group => group.changes), { bulk: true });
-    done += next.length;
-    onProgress?.(done, groups.length);
+    await replica.commit(() => batch.flatMap(group => group.changes), { bulk: true });
+    savedCount += batch.length;
+    onProgress?.(savedCount, groups.length);
   }
 }

@@ -6,15 +6,15 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** Everyone who writes to the same storage: one app on a phone, many browser tabs. */
+/** Coordinates the processes that write to one storage: an app on a phone, or browser tabs. */
 export interface Writers {
-  /** Runs `work` while no other writer does. Not re-entrant. */
-  exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** Runs `task` while holding the writers' lock. Not re-entrant. */
+  exclusively<Result>(task: () => Promise<Result>): Promise<Result>;
   announceWrite(): void;
   onOthersWrite(listener: () => void): () => void;
 }
 
-/** All that the store needs of the machine it runs on. */
+/** The store's platform dependencies. */
 export interface Device {
   storage: KeyValueStorage;
   writers: Writers;
@@ -22,12 +22,12 @@ export interface Device {
   randomBytes(count: number): Uint8Array;
 }
 
-export function soleWriter(): Writers {
-  let last: Promise<unknown> = Promise.resolve();
+export function createSingleWriter(): Writers {
+  let lastResult: Promise<unknown> = Promise.resolve();
   return {
-    exclusively(work) {
-      const result = last.then(work, work);
-      last = result;
+    exclusively(task) {
+      const result = lastResult.then(task, task);
+      lastResult = result;
       return result;
     },
     announceWrite() {},

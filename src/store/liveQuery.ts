@@ -7,21 +7,21 @@ export function liveQuery<Value>(
   select: (records: Records) => Value,
 ): () => Value {
   const versions = new Map<Kind, number>();
-  const noted = (kind: Kind) => {
+  const trackKind = (kind: Kind) => {
     versions.set(kind, source.version(kind));
     return source;
   };
   const records: Records = {
-    get: (kind, id) => noted(kind).get(kind, id),
-    all: kind => noted(kind).all(kind),
-    where: (kind, field, value) => noted(kind).where(kind, field, value),
+    get: (kind, id) => trackKind(kind).get(kind, id),
+    all: kind => trackKind(kind).all(kind),
+    where: (kind, field, value) => trackKind(kind).where(kind, field, value),
   };
-  let last: { value: Value } | null = null;
+  let cached: { value: Value } | null = null;
   return () => {
-    if (!last || [...versions].some(([kind, version]) => source.version(kind) !== version)) {
+    if (!cached || [...versions].some(([kind, version]) => source.version(kind) !== version)) {
       versions.clear();
-      last = { value: select(records) };
+      cached = { value: select(records) };
     }
-    return last.value;
+    return cached.value;
   };
 }

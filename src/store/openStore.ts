@@ -7,9 +7,9 @@ export interface Store {
   preferences: Preferences;
 }
 
-const opened = new WeakMap<Device, Promise<Store>>();
+const storesByDevice = new WeakMap<Device, Promise<Store>>();
 
-async function open(device: Device, currency: string): Promise<Store> {
+async function loadStore(device: Device, currency: string): Promise<Store> {
   try {
     const [workshops, preferences] = await Promise.all([
       Workshops.open(device, currency),
@@ -17,14 +17,14 @@ async function open(device: Device, currency: string): Promise<Store> {
     ]);
     return { workshops, preferences };
   } catch (error) {
-    opened.delete(device);
+    storesByDevice.delete(device);
     throw error;
   }
 }
 
 /** The device's one store. `currency` is used on first run only. */
 export function openStore(device: Device, currency: string): Promise<Store> {
-  const store = opened.get(device) ?? open(device, currency);
-  opened.set(device, store);
+  const store = storesByDevice.get(device) ?? loadStore(device, currency);
+  storesByDevice.set(device, store);
   return store;
 }

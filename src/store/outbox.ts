@@ -2,8 +2,8 @@ import type { StampedChange } from '@/domain/records/change';
 import type { Kind } from '@/domain/records/kinds';
 import type { OutboxEntry } from './replicaState';
 
-const keyOf = ({ kind, id }: { kind: Kind; id: string }) => `${kind}/${id}`;
-const bySeq = (a: OutboxEntry, b: OutboxEntry) => a.seq - b.seq;
+const getRecordKey = ({ kind, id }: { kind: Kind; id: string }) => `${kind}/${id}`;
+const compareBySeq = (a: OutboxEntry, b: OutboxEntry) => a.seq - b.seq;
 
 /** The change sets that the server's state does not hold yet, indexed by record. */
 export class Outbox {
@@ -16,33 +16,33 @@ export class Outbox {
   }
 
   inOrder(): readonly OutboxEntry[] {
-    return (this.ordered ??= [...this.entries.values()].sort(bySeq));
+    return (this.ordered ??= [...this.entries.values()].sort(compareBySeq));
   }
 
-  /** Replaces or removes an entry, and returns the changes that came or went. */
+  /** Replaces or removes an entry, and returns the changes of both the old and the new one. */
   set(id: string, entry: OutboxEntry | undefined): StampedChange[] {
-    const before = this.entries.get(id);
+    const previousEntry = this.entries.get(id);
     this.ordered = null;
     this.entries.delete(id);
-    before?.changes.map(keyOf).forEach(key => {
-      const touching = this.byRecord.get(key);
-      if (touching?.delete(before) && touching.size === 0) {
+    previousEntry?.changes.map(getRecordKey).forEach(key => {
+      const recordEntries = this.byRecord.get(key);
+      if (recordEntries?.delete(previousEntry) && recordEntries.size === 0) {
         this.byRecord.delete(key);
       }
     });
     if (entry) {
       this.entries.set(id, entry);
-      for (const key of entry.changes.map(keyOf)) {
+      for (const key of entry.changes.map(getRecordKey)) {
         this.byRecord.set(key, (this.byRecord.get(key) ?? new Set()).add(entry));
       }
     }
-    return [...(before?.changes ?? []), ...(entry?.changes ?? [])];
+    return [...(previousEntry?.changes ?? []), ...(entry?.changes ?? [])];
   }
 
   changesTo(kind: Kind, id: string): StampedChange[] {
-    const touching = this.byRecord.size > 0 && this.byRecord.get(keyOf({ kind, id }));
-    return (touching ? [...touching] : [])
-      .sort(bySeq)
+    const recordEntries = this.byRecord.size > 0 && this.byRecord.get(getRecordKey({ kind, id }));
+    return (recordEntries ? [...recordEntries] : [])
+      .sort(compareBySeq)
       .flatMap(entry => entry.changes.filter(change => change.kind === kind && change.id === id));
   }
 }
@@ -54,14 +54,15 @@ export function mergeSaves(
 ): StampedChange[] {
   const isOverwritten = (change: StampedChange, name: string) =>
     later.some(
-      next => next.op === 'update' && keyOf(next) === keyOf(change) && name in next.fields,
+      next =>
+        next.op === 'update' && getRecordKey(next) === getRecordKey(change) && name in next.fields,
     );
-  const kept = earlier.flatMap(change => {
+  const remainingChanges = earlier.flatMap(change => {
     if (change.op !== 'update') {
       return change;
     }
     const fields = Object.entries(change.fields).filter(([name]) => !isOverwritten(change, name));
     return fields.length > 0 ? { ...change, fields: Object.fromEntries(fields) } : [];
   });
-  return [...kept, ...later];
+  return [...remainingChanges, ...later];
 }

@@ -16,20 +16,24 @@ interface Prepared {
 }
 
 /** Keeps only what alters the record, as plain JSON. Null when nothing does. */
-function trimmed(change: Change, row: AnyRow | undefined, seeMoney: boolean): Change | null {
+function omitUnchangedFields(
+  change: Change,
+  row: AnyRow | undefined,
+  seeMoney: boolean,
+): Change | null {
   if (row?.deleted || (row && change.op === 'create')) {
     return null;
   }
-  const given = seeMoney ? change.fields : withoutMoney(change.kind, change.fields);
-  const altered = Object.entries<unknown>(JSON.parse(JSON.stringify(given))).filter(
+  const permittedFields = seeMoney ? change.fields : withoutMoney(change.kind, change.fields);
+  const changedFields = Object.entries<unknown>(JSON.parse(JSON.stringify(permittedFields))).filter(
     ([name, value]) => !row || JSON.stringify(value) !== JSON.stringify(row[name] ?? null),
   );
-  return change.op === 'update' && altered.length === 0
+  return change.op === 'update' && changedFields.length === 0
     ? null
-    : { ...change, fields: Object.fromEntries(altered) };
+    : { ...change, fields: Object.fromEntries(changedFields) };
 }
 
-function refuseIfTooLarge({ changes, rows }: Prepared): void {
+function assertWithinSizeLimits({ changes, rows }: Prepared): void {
   if (
     changes.length > SYNC_LIMITS.changesPerSet ||
     JSON.stringify(changes).length > SYNC_LIMITS.pushSize ||
@@ -41,41 +45,41 @@ function refuseIfTooLarge({ changes, rows }: Prepared): void {
 
 /** Trims, checks and stamps an action's changes, by the rules the server will apply. */
 export function prepareChanges(
-  wanted: readonly (Change | StampedChange)[],
+  requestedChanges: readonly (Change | StampedChange)[],
   { link, deviceId, lastStamp }: ReplicaState,
-  rowOf: (kind: Kind, id: string) => AnyRow | undefined,
+  getRow: (kind: Kind, id: string) => AnyRow | undefined,
   now: number,
 ): Prepared {
   const changes: StampedChange[] = [];
   const rows = new Map<string, Prepared['rows'][number]>();
   let stamp = lastStamp ?? '';
-  for (const raw of wanted) {
-    const { kind, id } = raw;
-    const original = rowOf(kind, id);
-    const before = rows.get(`${kind}/${id}`)?.row ?? original;
-    const change = trimmed(raw, original, link?.access.seeMoney ?? true);
+  for (const requestedChange of requestedChanges) {
+    const { kind, id } = requestedChange;
+    const originalRow = getRow(kind, id);
+    const currentRow = rows.get(`${kind}/${id}`)?.row ?? originalRow;
+    const change = omitUnchangedFields(requestedChange, originalRow, link?.access.seeMoney ?? true);
     if (!change) {
       continue;
     }
-    if (link && !mayChange(link, change, before)) {
+    if (link && !mayChange(link, change, currentRow)) {
       throw new Refusal('common:errors.notAllowed');
     }
     const field = invalidField(change);
     if (field) {
       throw new Refusal('common:errors.invalid', { field });
     }
-    // Outranking what the record holds means a wrong clock never blocks an edit.
-    const held = before ? latestStamp(before) : '';
-    stamp = nextStamp(held > stamp ? held : stamp, now, deviceId);
-    // A record that is made again from a backup keeps its place in history.
+    // A stamp above `rowStamp` ensures that a wrong clock never blocks an edit.
+    const rowStamp = currentRow ? latestStamp(currentRow) : '';
+    stamp = nextStamp(rowStamp > stamp ? rowStamp : stamp, now, deviceId);
+    // A change from `recreate` has its own stamp, which preserves the record's creation order.
     const stamped = { stamp, ...change };
-    const row = applyChange(before, stamped, link?.userId ?? null);
+    const row = applyChange(currentRow, stamped, link?.userId ?? null);
     if (row) {
       changes.push(stamped);
       rows.set(`${kind}/${id}`, { kind, row });
     }
   }
   const prepared = { changes, rows: [...rows.values()] };
-  refuseIfTooLarge(prepared);
+  assertWithinSizeLimits(prepared);
   return prepared;
 }

@@ -8,11 +8,11 @@ import { applyChange } from '@/domain/records/merge';
 import { RecordSet } from '@/domain/records/records';
 import { SYNC_LIMITS } from '@/domain/sync/protocol';
 import type { Device } from './device';
-import { idMaker, randomId } from './ids';
+import { createIdGenerator, generateRandomId } from './ids';
 import { mergeSaves, Outbox } from './outbox';
 import { prepareChanges } from './prepareChanges';
 import {
-  freshState,
+  createInitialState,
   NOTICE_TABLE,
   OUTBOX_TABLE,
   put,
@@ -37,7 +37,7 @@ const isKind = (table: string): table is Kind => table in KINDS;
 /**
  * One workshop on this device. Before it syncs, actions go straight into the
  * stored records. After, those hold the server's state, actions wait in the
- * outbox, and `records` shows the one with the other on top.
+ * outbox, and `records` is the server's state with the outbox applied.
  */
 export class Replica {
   readonly records = new RecordSet();
@@ -53,8 +53,8 @@ export class Replica {
     prefix: string,
   ) {
     this.tables = new TableStore(device, prefix);
-    this.state = freshState(randomId(device));
-    this.newId = idMaker({ now: () => this.now(), randomBytes: device.randomBytes });
+    this.state = createInitialState(generateRandomId(device));
+    this.newId = createIdGenerator({ now: () => this.now(), randomBytes: device.randomBytes });
   }
 
   get access(): Access {
@@ -85,7 +85,7 @@ export class Replica {
   commit(action: Action, options: CommitOptions = {}): Promise<void> {
     return this.transact(state => {
       const context = this.context();
-      const { changes, rows } = prepareChanges(action(context), state, this.rowOf, context.now);
+      const { changes, rows } = prepareChanges(action(context), state, this.getRow, context.now);
       const last = changes[changes.length - 1];
       if (!last) {
         return [];
@@ -98,32 +98,32 @@ export class Replica {
       if (!state.link) {
         return [...rows.map(({ kind, row }) => put(kind, row)), putState(next)];
       }
-      const entry = this.outboxEntry(changes, options);
+      const entry = this.buildOutboxEntry(changes, options);
       return [put(OUTBOX_TABLE, entry), putState({ ...next, lastSeq: entry.seq })];
     }, options);
   }
 
-  /** Catches up with other tabs, then saves what `decide` returns, under the lock. */
+  /** Under the writers' lock, reads other tabs' writes and saves the result of `buildWrites`. */
   transact(
-    decide: (state: ReplicaState) => TableWrite[],
+    buildWrites: (state: ReplicaState) => TableWrite[],
     { bulk }: CommitOptions = {},
   ): Promise<void> {
     return this.device.writers.exclusively(async () => {
       await this.readStored();
-      await this.save(decide(this.state), Boolean(bulk));
+      await this.save(buildWrites(this.state), Boolean(bulk));
     });
   }
 
   /** The caller holds the writers' lock. */
   async readStored(): Promise<void> {
-    const read: TableWrite[] = [];
-    await this.tables.refresh((table, id, row) => read.push({ table, id, row }));
-    this.show(read, true);
+    const storedWrites: TableWrite[] = [];
+    await this.tables.refresh((table, id, row) => storedWrites.push({ table, id, row }));
+    this.applyWrites(storedWrites, true);
     const { link } = this.state;
-    if (this.tables.lostRows && link) {
+    if (this.tables.hasUnreadablePage && link) {
       // The server still has what could not be read here.
       await this.save([putState({ ...this.state, link: { ...link, cursors: {} } })], true);
-      this.tables.lostRows = false;
+      this.tables.hasUnreadablePage = false;
     }
   }
 
@@ -131,28 +131,28 @@ export class Replica {
   async save(writes: readonly TableWrite[], bulk: boolean): Promise<void> {
     if (writes.length > 0) {
       await this.tables.save(writes);
-      this.show(writes, bulk);
+      this.applyWrites(writes, bulk);
       this.device.writers.announceWrite();
     }
   }
 
-  private outboxEntry(changes: StampedChange[], options: CommitOptions): OutboxEntry {
+  private buildOutboxEntry(changes: StampedChange[], options: CommitOptions): OutboxEntry {
     const { lastSeq, link } = this.state;
     const last = this.outbox.get(String(lastSeq));
-    const merges =
+    const canMerge =
       options.mergeKey !== undefined &&
       last?.mergeKey === options.mergeKey &&
       last.seq > (link?.sentSeq ?? 0) &&
       last.changes.length + changes.length <= SYNC_LIMITS.changesPerPush;
-    return merges
+    return canMerge
       ? { ...last, changes: mergeSaves(last.changes, changes) }
       : { id: String(lastSeq + 1), seq: lastSeq + 1, changes, ...options };
   }
 
-  private readonly rowOf = (kind: Kind, id: string): AnyRow | undefined =>
-    this.withOutbox(kind, id, this.tables.get(kind, id));
+  private readonly getRow = (kind: Kind, id: string): AnyRow | undefined =>
+    this.applyOutbox(kind, id, this.tables.get(kind, id));
 
-  private withOutbox(kind: Kind, id: string, stored: Stored | undefined): AnyRow | undefined {
+  private applyOutbox(kind: Kind, id: string, stored: Stored | undefined): AnyRow | undefined {
     const { link } = this.state;
     const pending = link ? this.outbox.changesTo(kind, id) : [];
     let row = stored as AnyRow | undefined;
@@ -163,7 +163,7 @@ export class Replica {
     return link && row && pending.length > 0 ? visibleRow(link, kind, row) : row;
   }
 
-  private show(writes: readonly TableWrite[], bulk: boolean): void {
+  private applyWrites(writes: readonly TableWrite[], bulk: boolean): void {
     if (writes.length === 0) {
       return;
     }
@@ -174,12 +174,12 @@ export class Replica {
       .flatMap(({ id, row }) => this.outbox.set(id, row as OutboxEntry | undefined));
     for (const { table, id, row } of writes) {
       if (isKind(table)) {
-        this.records.set(table, id, this.withOutbox(table, id, row));
+        this.records.set(table, id, this.applyOutbox(table, id, row));
       }
     }
-    const underNewRole = access === this.access ? [] : this.outbox.inOrder();
-    for (const { kind, id } of [...pending, ...underNewRole.flatMap(entry => entry.changes)]) {
-      this.records.set(kind, id, this.rowOf(kind, id));
+    const entriesToRefilter = access === this.access ? [] : this.outbox.inOrder();
+    for (const { kind, id } of [...pending, ...entriesToRefilter.flatMap(entry => entry.changes)]) {
+      this.records.set(kind, id, this.getRow(kind, id));
     }
     this.changes.setState(({ tick }) => ({ tick: tick + 1, bulk }));
   }

@@ -50,7 +50,7 @@ export const STATE_TABLE = '_state';
 export const OUTBOX_TABLE = '_outbox';
 export const NOTICE_TABLE = '_notice';
 
-export function freshState(deviceId: string): ReplicaState {
+export function createInitialState(deviceId: string): ReplicaState {
   return { id: 'state', deviceId, lastSeq: 0, lastStamp: null, plan: 'lite', link: null };
 }
 

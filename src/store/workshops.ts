@@ -4,7 +4,7 @@ import { firstSettings } from '@/domain/records/firstSettings';
 import { SOLE_ID, type AnyRow, type Kind } from '@/domain/records/kinds';
 import { nextStamp } from '@/domain/records/stamp';
 import type { Device } from './device';
-import { randomId } from './ids';
+import { generateRandomId } from './ids';
 import { Replica } from './replica';
 import { put, putState, type ReplicaState } from './replicaState';
 import { inChunks, readVersioned, removeValues, STORE_FORMAT } from './storage/values';
@@ -31,25 +31,25 @@ export interface NewWorkshop {
 
 const INDEX_KEY = 'workshops';
 const ROWS_PER_SAVE = 5000;
-const prefixOf = (slotId: string) => `workshop/${slotId}/`;
-const slotIdOf = (key: string) => /^workshop\/([^/]+)\//.exec(key)?.[1];
+const getKeyPrefix = (slotId: string) => `workshop/${slotId}/`;
+const parseSlotId = (key: string) => /^workshop\/([^/]+)\//.exec(key)?.[1];
 const isIndex = (value: unknown): value is SlotIndex => indexSchema.safeParse(value).success;
 
 export function emptyWorkshop(device: Device, currency: string): NewWorkshop {
-  const created = nextStamp(null, 0, randomId(device));
+  const created = nextStamp(null, 0, generateRandomId(device));
   const row = { id: SOLE_ID, created, ...firstSettings(currency) };
   return { account: null, rows: [{ kind: 'settings', row }] };
 }
 
 async function readReplica(device: Device, slotId: string): Promise<Replica> {
-  const replica = new Replica(device, prefixOf(slotId));
+  const replica = new Replica(device, getKeyPrefix(slotId));
   await replica.readStored();
   return replica;
 }
 
 async function writeReplica(device: Device, { account, rows, state }: NewWorkshop) {
-  const slot = { id: randomId(device), account };
-  const replica = new Replica(device, prefixOf(slot.id));
+  const slot = { id: generateRandomId(device), account };
+  const replica = new Replica(device, getKeyPrefix(slot.id));
   for (const chunk of inChunks(rows, ROWS_PER_SAVE)) {
     await replica.save(
       chunk.map(({ kind, row }) => put(kind, row)),
@@ -69,7 +69,7 @@ function writeIndex(device: Device, { activeId, slots }: SlotIndex): Promise<voi
 async function rebuildIndex(device: Device, currency: string): Promise<SlotIndex> {
   const keys = await device.storage.getAllKeys();
   const slots: Slot[] = [];
-  for (const id of new Set(keys.flatMap(key => slotIdOf(key) ?? []))) {
+  for (const id of new Set(keys.flatMap(key => parseSlotId(key) ?? []))) {
     const { link } = (await readReplica(device, id)).state;
     slots.push({ id, account: link && { userId: link.userId, workshopId: link.workshopId } });
   }
@@ -87,7 +87,7 @@ export class Workshops {
     readonly device: Device,
     readonly current: StoreApi<SlotIndex & { replica: Replica }>,
   ) {
-    device.writers.onOthersWrite(() => this.followOtherTabs().catch(() => undefined));
+    device.writers.onOthersWrite(() => this.reloadFromStorage().catch(() => undefined));
   }
 
   /** On first run, makes an empty workshop in `currency`. */
@@ -119,27 +119,27 @@ export class Workshops {
   add(workshop: NewWorkshop, replacedId?: string): Promise<void> {
     return this.device.writers.exclusively(async () => {
       const { slot, replica } = await writeReplica(this.device, workshop);
-      const kept = (await this.storedIndex()).slots.filter(({ id }) => id !== replacedId);
-      await this.adopt({ activeId: slot.id, slots: [...kept, slot] }, replica);
+      const remainingSlots = (await this.readIndex()).slots.filter(({ id }) => id !== replacedId);
+      await this.saveIndex({ activeId: slot.id, slots: [...remainingSlots, slot] }, replica);
     });
   }
 
   /** Switches, claims or drops workshops. One that is no longer listed is erased. */
-  rearrange(change: (index: SlotIndex) => SlotIndex): Promise<void> {
+  updateIndex(buildIndex: (index: SlotIndex) => SlotIndex): Promise<void> {
     return this.device.writers.exclusively(async () => {
-      const index = change(await this.storedIndex());
+      const index = buildIndex(await this.readIndex());
       if (!index.slots.some(slot => slot.id === index.activeId)) {
-        throw new Error('The open workshop must stay listed');
+        throw new Error(`index.slots must contain activeId ${index.activeId}`);
       }
-      await this.adopt(index, await this.replicaFor(index));
+      await this.saveIndex(index, await this.loadActiveReplica(index));
     });
   }
 
-  private async storedIndex(): Promise<SlotIndex> {
+  private async readIndex(): Promise<SlotIndex> {
     return (await readVersioned(this.device, INDEX_KEY, isIndex)) ?? this.current.getState();
   }
 
-  private async replicaFor({ activeId }: SlotIndex): Promise<Replica> {
+  private async loadActiveReplica({ activeId }: SlotIndex): Promise<Replica> {
     if (activeId !== this.current.getState().activeId) {
       return readReplica(this.device, activeId);
     }
@@ -147,25 +147,28 @@ export class Workshops {
     return this.replica;
   }
 
-  private async adopt({ activeId, slots }: SlotIndex, replica: Replica): Promise<void> {
+  /** Also deletes the stored values of every workshop that is not in `slots`. */
+  private async saveIndex({ activeId, slots }: SlotIndex, replica: Replica): Promise<void> {
     const { storage, writers } = this.device;
     await writeIndex(this.device, { activeId, slots });
     this.current.setState({ activeId, slots, replica });
     writers.announceWrite();
-    const listed = [undefined, ...slots.map(slot => slot.id)];
-    const keys = await storage.getAllKeys();
-    await removeValues(
-      storage,
-      keys.filter(key => !listed.includes(slotIdOf(key))),
-    );
+    const orphanedKeys = (await storage.getAllKeys()).filter(key => {
+      const slotId = parseSlotId(key);
+      return slotId !== undefined && !slots.some(slot => slot.id === slotId);
+    });
+    await removeValues(storage, orphanedKeys);
   }
 
-  private followOtherTabs(): Promise<void> {
+  private reloadFromStorage(): Promise<void> {
     return this.device.writers.exclusively(async () => {
-      const { activeId, slots } = await this.storedIndex();
-      const replica = await this.replicaFor({ activeId, slots });
-      const known = this.current.getState();
-      if (replica !== known.replica || JSON.stringify(slots) !== JSON.stringify(known.slots)) {
+      const { activeId, slots } = await this.readIndex();
+      const replica = await this.loadActiveReplica({ activeId, slots });
+      const previous = this.current.getState();
+      if (
+        replica !== previous.replica ||
+        JSON.stringify(slots) !== JSON.stringify(previous.slots)
+      ) {
         this.current.setState({ activeId, slots, replica });
       }
     });

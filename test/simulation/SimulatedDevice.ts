@@ -1,4 +1,4 @@
-import { soleWriter } from '@/store/device';
+import { createSingleWriter } from '@/store/device';
 import { Workshops } from '@/store/workshops';
 import { memoryStorage } from '../../dev/standIns/memoryDevice';
 import { syncOnce } from '../support/memoryWorkshop';
@@ -34,7 +34,7 @@ export class SimulatedDevice {
     };
     return {
       storage: { ...storage, setMany },
-      writers: soleWriter(),
+      writers: createSingleWriter(),
       now: () => this.world.time + this.clockSkewMs,
       randomBytes: this.world.random.bytes,
     };

@@ -1,13 +1,13 @@
 import { canSync } from '@/domain/access/plans';
 import { LIST_WORKSHOPS } from '@/domain/server/syncCallables';
-import { admitMember } from '@/domain/sync/admit';
+import { authorizeMember } from '@/domain/sync/authorization';
 import { AccountManager } from '@/store/account/accountManager';
 import { openStore } from '@/store/openStore';
 import { memoryDevice, memoryStorage } from '../../dev/standIns/memoryDevice';
 
 async function listMemberships({ database }, userId) {
   const member = await database
-    .read(reader => admitMember(reader, userId, Date.now()))
+    .read(reader => authorizeMember(reader, userId, Date.now()))
     .catch(() => null);
   if (!member) {
     return [];

@@ -6,21 +6,21 @@ import { answerPush } from '@/domain/sync/push';
 import { commitServerChanges } from '@/domain/sync/serverChanges';
 import { freshLink, putState } from '@/store/replicaState';
 import { pullChanges } from '@/store/sync/receive';
-import { pushNext, uploadStored } from '@/store/sync/send';
+import { pushNext, uploadStoredRecords } from '@/store/sync/send';
 import { Workshops } from '@/store/workshops';
 import { MemoryDatabase } from '../../dev/standIns/memoryDatabase';
 import { memoryDevice } from '../../dev/standIns/memoryDevice';
 
-const overTheWire = value => JSON.parse(JSON.stringify(value));
-const ignore = () => {};
+const cloneAsJson = value => JSON.parse(JSON.stringify(value));
+const ignoreProgress = () => {};
 
 export async function syncOnce(replica, server) {
-  await uploadStored(replica, server, ignore);
-  let more = true;
-  while (more) {
-    more = await pushNext(replica, server);
+  await uploadStoredRecords(replica, server, ignoreProgress);
+  let hasMore = true;
+  while (hasMore) {
+    hasMore = await pushNext(replica, server);
   }
-  await pullChanges(replica, server, ignore);
+  await pullChanges(replica, server, ignoreProgress);
 }
 
 /** The real server code and real stores, with Firestore and the network in memory. */
@@ -35,15 +35,15 @@ export function memoryWorkshop({ now = () => Date.now(), rowsPerPage = undefined
 
   const serverFor = userId => ({
     push: async request =>
-      overTheWire(
-        await answerPush(database, userId, pushRequestSchema.parse(overTheWire(request)), now()),
+      cloneAsJson(
+        await answerPush(database, userId, pushRequestSchema.parse(cloneAsJson(request)), now()),
       ),
     pull: async request =>
-      overTheWire(
+      cloneAsJson(
         await answerPull(
           database,
           userId,
-          pullRequestSchema.parse(overTheWire(request)),
+          pullRequestSchema.parse(cloneAsJson(request)),
           now(),
           rowsPerPage,
         ),

@@ -1,7 +1,7 @@
 import type { NotificationMessage } from '@/domain/notifications/notification';
 import type { Services } from '@/services';
 import type { Device } from '@/store/device';
-import { randomId } from '@/store/ids';
+import { generateRandomId } from '@/store/ids';
 import type { MailboxQuery } from './mailbox';
 
 const POLL_INTERVAL_MS = 1500;
@@ -9,7 +9,7 @@ const STORAGE_KEY = 'dev/pushToken';
 
 async function loadPushToken(device: Device): Promise<string> {
   const storedValues = await device.storage.getMany([STORAGE_KEY]);
-  const pushToken = storedValues[STORAGE_KEY] ?? `local-${randomId(device)}`;
+  const pushToken = storedValues[STORAGE_KEY] ?? `local-${generateRandomId(device)}`;
   await device.storage.setMany({ [STORAGE_KEY]: pushToken });
   return pushToken;
 }

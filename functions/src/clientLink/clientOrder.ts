@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { PLANS } from '@/domain/access/plans';
 import { buildOrderQuote } from '@/domain/documents/quote';
 import type { ClientOrder } from '@/domain/orders/clientLink';
-import { liveRow, planAt } from '@/domain/sync/admit';
+import { readLiveRow, getEffectivePlan } from '@/domain/sync/authorization';
 import { WorkingCopy } from '@/domain/sync/workingCopy';
 import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
 import { getIndexedFieldPath } from '../firestore/indexes';
@@ -32,8 +32,11 @@ export async function findClientOrder(
     return null;
   }
   return new FirestoreWorkshop(firestore, workshopRef.id).read(async reader => {
-    const [info, order] = await Promise.all([reader.info(), liveRow(reader, 'order', orderRef.id)]);
-    if (!info || !PLANS[planAt(info, now)].sync || order?.publicToken !== token) {
+    const [info, order] = await Promise.all([
+      reader.info(),
+      readLiveRow(reader, 'order', orderRef.id),
+    ]);
+    if (!info || !PLANS[getEffectivePlan(info, now)].sync || order?.publicToken !== token) {
       return null;
     }
     const quote = await new WorkingCopy(reader).compute(records =>

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { update } from '@/domain/records/change';
 import { Refusal } from '@/domain/refusal';
-import { admitToSync, liveRow } from '@/domain/sync/admit';
+import { authorizeSync, readLiveRow } from '@/domain/sync/authorization';
 import type { WorkshopDatabase } from '@/domain/sync/database';
 import { PROTOCOL } from '@/domain/sync/protocol';
 import { commitServerChanges } from '@/domain/sync/serverChanges';
@@ -24,12 +24,12 @@ export function issueToken(
   now: number,
 ): Promise<string> {
   return workshop.write(async reader => {
-    const { access } = await admitToSync(reader, userId, PROTOCOL, now);
+    const { access } = await authorizeSync(reader, userId, PROTOCOL, now);
     // The token gives access to the quote, so it counts as money.
     if (!access.seeMoney || !access.sections.includes('orders')) {
       throw new Refusal('common:errors.notAllowed');
     }
-    const order = await liveRow(reader, 'order', orderId);
+    const order = await readLiveRow(reader, 'order', orderId);
     if (!order) {
       throw new Refusal('documents:link.notSynced');
     }

@@ -1,7 +1,7 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { Refusal } from '@/domain/refusal';
 import { DELETE_ACCOUNT, DELETE_WORKSHOP } from '@/domain/server/teamCallables';
-import { admitMember } from '@/domain/sync/admit';
+import { authorizeMember } from '@/domain/sync/authorization';
 import { createCallable } from '../callable';
 import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
 import type { Server } from '../services';
@@ -15,7 +15,7 @@ export function createDeletionFunctions(server: Server) {
     ...createCallable(DELETE_WORKSHOP, async ({ workshopId }, { caller, now }) => {
       const user = await readCurrentUser(auth, caller);
       const workshop = new FirestoreWorkshop(firestore, workshopId);
-      const { access } = await workshop.read(reader => admitMember(reader, user.uid, now));
+      const { access } = await workshop.read(reader => authorizeMember(reader, user.uid, now));
       if (!access.owner) {
         throw new Refusal('common:errors.notAllowed');
       }

@@ -7,7 +7,7 @@ import {
 } from 'firebase-admin/firestore';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
-  commitOf,
+  buildCommit,
   type Decision,
   type WorkshopDatabase,
   type WorkshopReader,
@@ -110,7 +110,7 @@ export class FirestoreWorkshop implements WorkshopDatabase {
     if (!pulseSnapshot.exists) {
       throw new SyncStop('notMember');
     }
-    const { pulse, rows, device, info } = commit ?? commitOf(pulseSnapshot.data() as Pulse, []);
+    const { pulse, rows, device, info } = commit ?? buildCommit(pulseSnapshot.data() as Pulse, []);
     if (rows.length >= LARGE_BATCH_ROW_COUNT && !(await this.isPulseCurrent(pulseSnapshot))) {
       return false;
     }

@@ -5,7 +5,7 @@ import {
   canReceiveNotification,
   type WorkshopNotification,
 } from '@/domain/notifications/notification';
-import { accessOfRole, planAt } from '@/domain/sync/admit';
+import { readEffectiveAccess, getEffectivePlan } from '@/domain/sync/authorization';
 import type { WorkshopReader } from '@/domain/sync/database';
 import { readCurrentMembers } from '@/domain/team/members';
 import { formatNotification } from '@/i18n/notificationText';
@@ -24,11 +24,14 @@ async function readSyncingMembers(reader: WorkshopReader, now: number): Promise<
   if (!info) {
     return [];
   }
-  const plan = planAt(info, now);
+  const plan = getEffectivePlan(info, now);
   const members = await Promise.all(
     rows
       .filter(row => row.status === 'active')
-      .map(async row => ({ userId: row.id, access: await accessOfRole(reader, row.roleId) })),
+      .map(async row => ({
+        userId: row.id,
+        access: await readEffectiveAccess(reader, row.roleId),
+      })),
   );
   return members.filter(({ access }) => canSync(plan, access));
 }

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { SOLE_ID } from '@/domain/records/kinds';
 import type { Invitation } from '@/domain/server/teamCallables';
-import { liveRow } from '@/domain/sync/admit';
+import { readLiveRow } from '@/domain/sync/authorization';
 import { INVITATION_LIFETIME_DAYS, readValidInvitation } from '@/domain/team/invitations';
 import { logError } from '../errors';
 import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
@@ -27,8 +27,8 @@ function readInvitation(
       return null;
     }
     const [settings, sender] = await Promise.all([
-      liveRow(reader, 'settings', SOLE_ID),
-      liveRow(reader, 'member', invitation.invitedBy),
+      readLiveRow(reader, 'settings', SOLE_ID),
+      readLiveRow(reader, 'member', invitation.invitedBy),
     ]);
     return {
       workshopId,

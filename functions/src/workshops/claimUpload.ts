@@ -1,5 +1,5 @@
 import { Refusal } from '@/domain/refusal';
-import { admitToSync } from '@/domain/sync/admit';
+import { authorizeSync } from '@/domain/sync/authorization';
 import type { WorkshopInfo } from '@/domain/sync/database';
 import type { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
 
@@ -13,7 +13,7 @@ export function claimUpload(
   now: number,
 ): Promise<boolean> {
   return workshop.write(async reader => {
-    const { access, pulse } = await admitToSync(reader, userId, protocol, now);
+    const { access, pulse } = await authorizeSync(reader, userId, protocol, now);
     if (!access.owner) {
       throw new Refusal('common:errors.notAllowed');
     }

@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { canSync } from '@/domain/access/plans';
 import { SOLE_ID } from '@/domain/records/kinds';
 import type { Membership } from '@/domain/server/syncCallables';
-import { admitMember, liveRow } from '@/domain/sync/admit';
+import { authorizeMember, readLiveRow } from '@/domain/sync/authorization';
 import { SyncStop } from '@/domain/sync/protocol';
 import { FirestoreWorkshop } from '../firestore/firestoreWorkshop';
 
@@ -14,10 +14,10 @@ async function readMembership(
 ): Promise<Membership | null> {
   try {
     return await workshop.read(async reader => {
-      const { access, plan } = await admitMember(reader, userId, now);
+      const { access, plan } = await authorizeMember(reader, userId, now);
       const [info, settings] = await Promise.all([
         reader.info(),
-        liveRow(reader, 'settings', SOLE_ID),
+        readLiveRow(reader, 'settings', SOLE_ID),
       ]);
       return {
         workshopId: workshop.ref.id,

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Row } from '@/domain/records/kinds';
 import { nextStamp } from '@/domain/records/stamp';
-import { commitOf, type WorkshopInfo } from '@/domain/sync/database';
+import { buildCommit, type WorkshopInfo } from '@/domain/sync/database';
 import { getPulseRef, getWorkshopsCollection } from '../firestore/paths';
 import { encodeRecord } from '../firestore/recordDocument';
 
@@ -23,7 +23,7 @@ export function ensureOwnedWorkshop(
     roleId: 'owner',
     status: 'active',
   };
-  const { pulse, rows } = commitOf({ rev: 0, epoch: 0, kinds: {} }, [
+  const { pulse, rows } = buildCommit({ rev: 0, epoch: 0, kinds: {} }, [
     { kind: 'member', row: { ...member }, bulk: true },
   ]);
   const info: WorkshopInfo = { ownerId: owner.userId, plan: 'lite', planUntil: null };

@@ -7,34 +7,34 @@ import { PLANS, type Limit, type PlanId } from './plans';
 /** The group a record counts in, or null where it counts in none. */
 type Grouping<K extends Kind> = (row: Row<K>) => string | null;
 
-function growsPast<K extends Kind>(
+function exceedsLimit<K extends Kind>(
   records: Records,
   changes: readonly Change[],
   kind: K,
-  groupOf: Grouping<K>,
-  allowed: number,
+  getGroup: Grouping<K>,
+  maxCount: number,
 ): boolean {
-  const touched = changes.filter(change => change.kind === kind);
-  if (allowed === Infinity || touched.length === 0) {
+  const kindChanges = changes.filter(change => change.kind === kind);
+  if (maxCount === Infinity || kindChanges.length === 0) {
     return false;
   }
-  const growth = new Map<string | null, number>();
-  const count = (row: Row<K>, step: number) =>
-    growth.set(groupOf(row), (growth.get(groupOf(row)) ?? 0) + step);
-  for (const change of touched) {
+  const deltaByGroup = new Map<string | null, number>();
+  const addDelta = (row: Row<K>, delta: number) =>
+    deltaByGroup.set(getGroup(row), (deltaByGroup.get(getGroup(row)) ?? 0) + delta);
+  for (const change of kindChanges) {
     const before = records.get(kind, change.id);
     if (before) {
-      count(before, -1);
+      addDelta(before, -1);
     }
     if (change.op === 'create' || (before && change.op === 'update')) {
-      count({ ...before, ...change.fields } as Row<K>, 1);
+      addDelta({ ...before, ...change.fields } as Row<K>, 1);
     }
   }
-  return [...growth].some(
-    ([group, added]) =>
+  return [...deltaByGroup].some(
+    ([group, delta]) =>
       group !== null &&
-      added > 0 &&
-      records.all(kind).filter(row => groupOf(row) === group).length + added > allowed,
+      delta > 0 &&
+      records.all(kind).filter(row => getGroup(row) === group).length + delta > maxCount,
   );
 }
 
@@ -60,13 +60,13 @@ export function findExceededLimit(
   changes: readonly Change[],
 ): Limit | null {
   const plan = PLANS[planId];
-  if (growsPast(records, changes, 'template', () => 'all', plan.templates)) {
+  if (exceedsLimit(records, changes, 'template', () => 'all', plan.templates)) {
     return 'templates';
   }
-  if (growsPast(records, changes, 'order', getOrderLimitGroup, plan.activeOrders)) {
+  if (exceedsLimit(records, changes, 'order', getOrderLimitGroup, plan.activeOrders)) {
     return 'activeOrders';
   }
-  if (growsPast(records, changes, 'machine', getMachineLimitGroup, plan.machinesPerType)) {
+  if (exceedsLimit(records, changes, 'machine', getMachineLimitGroup, plan.machinesPerType)) {
     return 'machinesPerType';
   }
   return null;

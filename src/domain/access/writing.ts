@@ -6,16 +6,16 @@ import { hasAnySection, type Access } from './sections';
 
 type Values = Record<string, unknown>;
 
-const isTaking = (entry: Values) => entry.type === 'use' || entry.type === 'waste';
+const isDeduction = (entry: Values) => entry.type === 'use' || entry.type === 'waste';
 
 function isCausedByOrder(entry: Values): boolean {
-  return isTaking(entry)
+  return isDeduction(entry)
     ? Boolean(entry.orderId ?? entry.productionId)
     : entry.type === 'receipt' && Boolean(entry.productionId);
 }
 
 /** The stock records that work on orders and printers causes, without Stock. */
-function mayTouchStock(access: Access, change: Change, row: AnyRow | undefined): boolean {
+function mayChangeStockRecord(access: Access, change: Change, row: AnyRow | undefined): boolean {
   const { op, kind, fields } = change;
   const hasOrders = access.sections.includes('orders');
   if (kind === 'item') {
@@ -25,7 +25,7 @@ function mayTouchStock(access: Access, change: Change, row: AnyRow | undefined):
     return false;
   }
   if (op === 'create') {
-    return isTaking(fields)
+    return isDeduction(fields)
       ? hasAnySection(access, ['orders', 'printers'])
       : hasOrders && isCausedByOrder(fields);
   }
@@ -37,7 +37,7 @@ function maySetField(access: Access, change: Change, name: string): boolean {
   return mark === 'plain' || (mark === 'money' && access.seeMoney);
 }
 
-/** Judged on the device for a quick answer, and again on the server. */
+/** Checked on the device for immediate feedback, and enforced on the server. */
 export function mayChange(
   { userId, access }: Member,
   change: Change,
@@ -47,7 +47,7 @@ export function mayChange(
   const hasSection =
     hasAnySection(access, write) ||
     (change.op === 'create' && hasAnySection(access, add)) ||
-    mayTouchStock(access, change, row);
+    mayChangeStockRecord(access, change, row);
   return (
     hasSection &&
     (access.seeMoney || !isMoneyKind(change.kind)) &&

@@ -17,20 +17,20 @@ export function latestStamp(row: Meta): Stamp {
 }
 
 function mergeFields(row: AnyRow, { fields, stamp }: StampedChange): AnyRow {
-  const won: Record<string, unknown> = {};
+  const newFields: Record<string, unknown> = {};
   const stamps: Record<string, Stamp> = {};
   for (const [name, value] of Object.entries(fields)) {
-    const held = row.stamps?.[name] ?? (name in row ? row.created : '');
+    const fieldStamp = row.stamps?.[name] ?? (name in row ? row.created : '');
     // A device's changes arrive in order, so its next one wins even when its
     // clock was put back in between.
-    if (stamp > held || stampDevice(stamp) === stampDevice(held)) {
-      won[name] = value;
-      stamps[name] = stamp > held ? stamp : held;
+    if (stamp > fieldStamp || stampDevice(stamp) === stampDevice(fieldStamp)) {
+      newFields[name] = value;
+      stamps[name] = stamp > fieldStamp ? stamp : fieldStamp;
     }
   }
-  return Object.keys(won).length === 0
+  return Object.keys(newFields).length === 0
     ? row
-    : { ...row, ...won, stamps: { ...row.stamps, ...stamps } };
+    : { ...row, ...newFields, stamps: { ...row.stamps, ...stamps } };
 }
 
 /**

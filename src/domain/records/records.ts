@@ -34,7 +34,7 @@ class RowGroup {
 
 type Index = Map<unknown, RowGroup>;
 
-function groupIn(index: Index, value: unknown): RowGroup {
+function ensureGroup(index: Index, value: unknown): RowGroup {
   let group = index.get(value);
   if (!group) {
     group = new RowGroup();
@@ -44,23 +44,23 @@ function groupIn(index: Index, value: unknown): RowGroup {
 }
 
 class Table {
-  readonly everything = new RowGroup();
+  readonly allRows = new RowGroup();
   version = 0;
   private readonly indexes = new Map<string, Index>();
 
   set(id: string, row: AnyRow | undefined): void {
-    const before = this.everything.rows.get(id);
+    const before = this.allRows.rows.get(id);
     if (before === row) {
       return;
     }
     this.version += 1;
-    this.everything.set(id, row);
+    this.allRows.set(id, row);
     this.indexes.forEach((index, field) => {
       if (before && (!row || before[field] !== row[field])) {
-        groupIn(index, before[field]).set(id, undefined);
+        ensureGroup(index, before[field]).set(id, undefined);
       }
       if (row) {
-        groupIn(index, row[field]).set(id, row);
+        ensureGroup(index, row[field]).set(id, row);
       }
     });
   }
@@ -72,10 +72,10 @@ class Table {
       return cachedIndex;
     }
     const index: Index = new Map();
-    this.everything.rows.forEach((row, id) => {
+    this.allRows.rows.forEach((row, id) => {
       // `where` looks up strings only, and most rows lack an optional field such as `orderId`.
       if (typeof row[field] === 'string') {
-        groupIn(index, row[field]).set(id, row);
+        ensureGroup(index, row[field]).set(id, row);
       }
     });
     this.indexes.set(field, index);
@@ -98,11 +98,11 @@ export class RecordSet implements Records {
   }
 
   get<K extends Kind>(kind: K, id: string | null | undefined) {
-    return this.table(kind).everything.rows.get(id ?? '') as Row<K> | undefined;
+    return this.table(kind).allRows.rows.get(id ?? '') as Row<K> | undefined;
   }
 
   all<K extends Kind>(kind: K) {
-    return this.table(kind).everything.list() as readonly Row<K>[];
+    return this.table(kind).allRows.list() as readonly Row<K>[];
   }
 
   where<K extends Kind>(kind: K, field: keyof Row<K> & string, value: string) {

@@ -11,7 +11,7 @@ const MAX_COUNTER = 36 * 36 * 36 - 1;
 
 export const STAMP_PATTERN = /^[0-9a-z]{13,40}$/;
 
-function compose(time: number, counter: number, device: string): Stamp {
+function formatStamp(time: number, counter: number, device: string): Stamp {
   return (
     time.toString(36).padStart(TIME_WIDTH, '0') +
     counter.toString(36).padStart(COUNTER_WIDTH, '0') +
@@ -29,12 +29,12 @@ export function stampDevice(stamp: Stamp): string {
 
 /** A stamp later than `after`, however far the wall clock has gone back. */
 export function nextStamp(after: Stamp | null, now: number, device: string): Stamp {
-  const wall = Math.max(0, Math.floor(now));
-  if (!after || wall > stampTime(after)) {
-    return compose(wall, 0, device);
+  const wallTime = Math.max(0, Math.floor(now));
+  if (!after || wallTime > stampTime(after)) {
+    return formatStamp(wallTime, 0, device);
   }
   const counter = parseInt(after.slice(TIME_WIDTH, DEVICE_START), 36);
   return counter < MAX_COUNTER
-    ? compose(stampTime(after), counter + 1, device)
-    : compose(stampTime(after) + 1, 0, device);
+    ? formatStamp(stampTime(after), counter + 1, device)
+    : formatStamp(stampTime(after) + 1, 0, device);
 }

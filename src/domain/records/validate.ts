@@ -48,14 +48,14 @@ function isValidField(kind: Kind, name: string, value: unknown): boolean {
   return (field.keyed && value === null) || field.schema.safeParse(value).success;
 }
 
-function missingField({ kind, fields: given }: Change): string | undefined {
+function findMissingField({ kind, fields: values }: Change): string | undefined {
   const { fields }: KindSpec = KINDS[kind];
   const required = isMoneyKind(kind) ? 'money' : 'plain';
   return Object.entries(fields).find(
     ([name, field]) =>
       field.mark === required &&
       !field.keyed &&
-      !(name in given) &&
+      !(name in values) &&
       field.schema.def.type !== 'optional',
   )?.[0];
 }
@@ -68,6 +68,6 @@ export function invalidField(change: Change): string | undefined {
   return (
     Object.entries(change.fields).find(
       ([name, value]) => !isValidField(change.kind, name, value),
-    )?.[0] ?? (change.op === 'create' ? missingField(change) : undefined)
+    )?.[0] ?? (change.op === 'create' ? findMissingField(change) : undefined)
   );
 }

@@ -57,14 +57,14 @@ export interface Decision<Result> {
 }
 
 export interface WorkshopDatabase {
-  /** All reads see one moment. */
-  read<Result>(work: (reader: WorkshopReader) => Promise<Result>): Promise<Result>;
-  /** Commits atomically if the pulse has not moved, and else runs `work` again. */
-  write<Result>(work: (reader: WorkshopReader) => Promise<Decision<Result>>): Promise<Result>;
+  /** All reads see one consistent snapshot. */
+  read<Result>(select: (reader: WorkshopReader) => Promise<Result>): Promise<Result>;
+  /** Commits atomically if the pulse has not moved, and else runs `decide` again. */
+  write<Result>(decide: (reader: WorkshopReader) => Promise<Decision<Result>>): Promise<Result>;
 }
 
 /** Gives the rows the next revision, and moves the pulse to match. */
-export function commitOf(pulse: Pulse, writes: readonly RowWrite[]): Commit {
+export function buildCommit(pulse: Pulse, writes: readonly RowWrite[]): Commit {
   const rev = pulse.rev + 1;
   const changesAccess = writes.some(({ kind }) => kind === 'member' || kind === 'role');
   return {

@@ -111,25 +111,25 @@ export class SyncStop extends Error {
 export interface SyncServer {
   push(request: PushRequest): Promise<PushReply>;
   pull(request: PullRequest): Promise<PullReply>;
-  /** After `onError` the watch is dead. Returns a function that ends it. */
+  /** The listener ends after `onError`. Returns an unsubscribe function. */
   watchPulse(workshopId: string, onPulse: (pulse: Pulse) => void, onError: () => void): () => void;
   /** Drops and reopens the listening connection. */
   reconnect(): Promise<void>;
 }
 
 /** As many of the first change sets as one push may carry. */
-export function firstPush<Set extends { changes: unknown[] }>(sets: Iterable<Set>): Set[] {
-  const taken: Set[] = [];
-  let changes = 0;
+export function takePushBatch<Set extends { changes: unknown[] }>(sets: Iterable<Set>): Set[] {
+  const batch: Set[] = [];
+  let changeCount = 0;
   let size = 0;
   for (const set of sets) {
-    changes += set.changes.length;
+    changeCount += set.changes.length;
     size += JSON.stringify(set).length;
-    const full = changes > SYNC_LIMITS.changesPerPush || size > SYNC_LIMITS.pushSize;
-    if (full && taken.length > 0) {
+    const isFull = changeCount > SYNC_LIMITS.changesPerPush || size > SYNC_LIMITS.pushSize;
+    if (isFull && batch.length > 0) {
       break;
     }
-    taken.push(set);
+    batch.push(set);
   }
-  return taken;
+  return batch;
 }

@@ -1,6 +1,6 @@
 import { mayRead, visibleRow } from '../access/reading';
 import { KIND_NAMES, type AnyRow } from '../records/kinds';
-import { admitToSync } from './admit';
+import { authorizeSync } from './authorization';
 import type { WorkshopDatabase } from './database';
 import { SYNC_LIMITS, type PullReply, type PullRequest } from './protocol';
 
@@ -17,7 +17,7 @@ export function answerPull(
   rowsPerPage = SYNC_LIMITS.rowsPerPage,
 ): Promise<PullReply> {
   return database.read(async reader => {
-    const member = await admitToSync(reader, userId, request.protocol, now);
+    const member = await authorizeSync(reader, userId, request.protocol, now);
     const { access, plan, pulse } = member;
     const rows: PullReply['rows'] = {};
     const cursors = { ...request.cursors };
@@ -31,13 +31,13 @@ export function answerPull(
       if (cursor.rev >= latest && !cursor.id) {
         continue;
       }
-      const visible: AnyRow[] = [];
-      rows[kind] = visible;
+      const permittedRows: AnyRow[] = [];
+      rows[kind] = permittedRows;
       for (const row of await reader.changedAfter(kind, cursor, rowsLeft)) {
-        const shown = visibleRow(member, kind, row);
-        if (shown) {
-          visible.push(shown);
-          sizeLeft -= JSON.stringify(shown).length;
+        const permittedRow = visibleRow(member, kind, row);
+        if (permittedRow) {
+          permittedRows.push(permittedRow);
+          sizeLeft -= JSON.stringify(permittedRow).length;
         }
         rowsLeft -= 1;
         if (rowsLeft === 0 || sizeLeft <= 0) {

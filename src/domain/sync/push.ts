@@ -5,10 +5,10 @@ import type { AnyRow } from '../records/kinds';
 import { applyChange, latestStamp } from '../records/merge';
 import { nextStamp, stampTime, type Stamp } from '../records/stamp';
 import { invalidField } from '../records/validate';
-import { admitToSync } from './admit';
-import { commitOf, type WorkshopDatabase } from './database';
+import { authorizeSync } from './authorization';
+import { buildCommit, type WorkshopDatabase } from './database';
 import { deriveMoneyFields, isCreatedWithoutMoney } from './fillMoney';
-import { orderNumbering, proposedNumber } from './orderNumbers';
+import { createOrderNumberAllocator, getProposedNumber } from './orderNumbers';
 import {
   changeSetSchema,
   SYNC_LIMITS,
@@ -20,71 +20,71 @@ import {
 } from './protocol';
 import { WorkingCopy } from './workingCopy';
 
-interface Judging {
+interface PushContext {
   member: Member;
   copy: WorkingCopy;
   clamp(stamp: Stamp, row: AnyRow | undefined): Stamp;
-  grantNumber(proposed: number): Promise<number>;
+  allocateNumber(proposed: number): Promise<number>;
 }
 
-/** Brings stamps from the future back to now, keeping their order. */
-function stampClamp(now: number, deviceId: string): Judging['clamp'] {
-  let last = '';
+/** Clamps future stamps to `now`, keeping their order. */
+function createStampClamp(now: number, deviceId: string): PushContext['clamp'] {
+  let lastStamp = '';
   return (stamp, row) => {
     if (stampTime(stamp) <= now) {
       return stamp;
     }
-    const held = row ? latestStamp(row) : '';
-    last = nextStamp(held > last ? held : last, now, deviceId);
-    return last;
+    const rowStamp = row ? latestStamp(row) : '';
+    lastStamp = nextStamp(rowStamp > lastStamp ? rowStamp : lastStamp, now, deviceId);
+    return lastStamp;
   };
 }
 
-function wellFormed(raw: unknown): ChangeSet | undefined {
+function parseChangeSet(raw: unknown): ChangeSet | undefined {
   const set = changeSetSchema.safeParse(raw).data;
-  const isWrong = (change: StampedChange) =>
+  const isInvalid = (change: StampedChange) =>
     invalidField(change) !== undefined ||
     (change.op !== 'create' &&
       (set?.seq === UNSEQUENCED || (change.kind === 'order' && 'number' in change.fields)));
-  return set?.changes.some(isWrong) ? undefined : set;
+  return set?.changes.some(isInvalid) ? undefined : set;
 }
 
 /** Applies a change set to the working copy, up to the first change that fails. */
 async function applySet(
-  { member, copy, clamp, grantNumber }: Judging,
+  { member, copy, clamp, allocateNumber }: PushContext,
   { seq, changes, bulk }: ChangeSet,
 ): Promise<RefusalReason | Outcome[]> {
   const renumbered: Outcome[] = [];
   for (const change of changes) {
-    const before = copy.row(change.kind, change.id);
-    if (!mayChange(member, change, before)) {
+    const previousRow = copy.row(change.kind, change.id);
+    if (!mayChange(member, change, previousRow)) {
       return 'denied';
     }
-    if (!before && change.op === 'update') {
+    if (!previousRow && change.op === 'update') {
       return 'missing';
     }
-    if (before && (before.deleted || change.op === 'create')) {
+    if (previousRow && (previousRow.deleted || change.op === 'create')) {
       continue;
     }
     const fields = { ...change.fields };
     if (!member.access.seeMoney || (!bulk && isCreatedWithoutMoney(change))) {
       Object.assign(
         fields,
-        await copy.compute(records => deriveMoneyFields(records, change, before)),
+        await copy.compute(records => deriveMoneyFields(records, change, previousRow)),
       );
     }
-    const proposed = proposedNumber(change);
-    const given = proposed && (await grantNumber(proposed));
+    const proposed = getProposedNumber(change);
+    const given = proposed && (await allocateNumber(proposed));
     if (given && given !== proposed) {
       fields.number = given;
       renumbered.push({ seq, orderId: change.id, proposed, given });
     }
-    const stamp = clamp(change.stamp, before);
-    const row = applyChange(before, { ...change, fields, stamp }, member.userId);
+    const stamp = clamp(change.stamp, previousRow);
+    const row = applyChange(previousRow, { ...change, fields, stamp }, member.userId);
     if (row && JSON.stringify(row).length > SYNC_LIMITS.recordSize) {
       return 'invalid';
     }
-    if (row && row !== before) {
+    if (row && row !== previousRow) {
       copy.put({ kind: change.kind, row, bulk: Boolean(bulk) });
     }
   }
@@ -102,13 +102,13 @@ export function answerPush(
   const receivedSets = request.sets.map((raw, index) => ({
     seq: raw.seq,
     index,
-    set: wellFormed(raw),
+    set: parseChangeSet(raw),
   }));
   const sequenceNumbers = receivedSets.map(({ seq }) => seq).filter(seq => seq !== UNSEQUENCED);
 
   return database.write(async reader => {
     const [member, deviceLog = { lastSeq: 0, outcomes: [] }] = await Promise.all([
-      admitToSync(reader, userId, request.protocol, now),
+      authorizeSync(reader, userId, request.protocol, now),
       reader.device(deviceKey),
     ]);
     const outcomes = deviceLog.outcomes.filter(({ seq }) => sequenceNumbers.includes(seq));
@@ -121,8 +121,16 @@ export function answerPush(
 
     const changes = newSets.flatMap(({ set }) => set?.changes ?? []);
     const copy = new WorkingCopy(reader);
-    const [grantNumber] = await Promise.all([orderNumbering(reader, changes), copy.load(changes)]);
-    const context = { member, copy, grantNumber, clamp: stampClamp(now, request.deviceId) };
+    const [allocateNumber] = await Promise.all([
+      createOrderNumberAllocator(reader, changes),
+      copy.load(changes),
+    ]);
+    const context = {
+      member,
+      copy,
+      allocateNumber,
+      clamp: createStampClamp(now, request.deviceId),
+    };
     for (const { seq, index, set } of newSets) {
       const rollBack = copy.savePoint();
       const result = set ? await applySet(context, set) : 'invalid';
@@ -138,7 +146,7 @@ export function answerPush(
       // A repeated upload must not move the pulse, which would trigger its sender to repeat it.
       return { result: { rev: member.pulse.rev, outcomes } };
     }
-    const commit = commitOf(member.pulse, copy.writes());
+    const commit = buildCommit(member.pulse, copy.writes());
     // An upload request acknowledges nothing, so it must not replace the logged outcomes.
     if (sequenceNumbers.length > 0) {
       commit.device = {

@@ -1,7 +1,7 @@
 import type { Change } from '../records/change';
 import { applyChange, latestStamp } from '../records/merge';
 import { nextStamp } from '../records/stamp';
-import { commitOf, type Commit, type WorkshopReader } from './database';
+import { buildCommit, type Commit, type WorkshopReader } from './database';
 import { WorkingCopy } from './workingCopy';
 
 /**
@@ -23,5 +23,5 @@ export async function commitServerChanges(
       copy.put({ kind: change.kind, row, bulk: false });
     }
   }
-  return commitOf(reader.pulse ?? { rev: 0, epoch: 0, kinds: {} }, copy.writes());
+  return buildCommit(reader.pulse ?? { rev: 0, epoch: 0, kinds: {} }, copy.writes());
 }

@@ -1,7 +1,7 @@
 import { create, remove, upsert } from '../records/change';
 import type { Row } from '../records/kinds';
 import { Refusal } from '../refusal';
-import { liveRow, planAt } from '../sync/admit';
+import { readLiveRow, getEffectivePlan } from '../sync/authorization';
 import type { WorkshopReader } from '../sync/database';
 import { commitServerChanges } from '../sync/serverChanges';
 import { readCurrentMembers } from './members';
@@ -67,7 +67,7 @@ export async function readValidInvitation(
   verifiedEmail: string,
   now: number,
 ): Promise<Row<'member'> | undefined> {
-  const invitation = await liveRow(reader, 'member', invitationId);
+  const invitation = await readLiveRow(reader, 'member', invitationId);
   if (invitation?.status !== 'invited' || invitation.email !== verifiedEmail) {
     return undefined;
   }
@@ -75,7 +75,7 @@ export async function readValidInvitation(
   if (!invitedBy || now >= expiresAt) {
     return undefined;
   }
-  const sender = await liveRow(reader, 'member', invitedBy);
+  const sender = await readLiveRow(reader, 'member', invitedBy);
   if (sender?.status !== 'active') {
     return undefined;
   }
@@ -98,7 +98,7 @@ export function acceptInvitation(
     const [info, invitation, membership] = await Promise.all([
       reader.info(),
       readValidInvitation(reader, invitationId, verifiedEmail, now),
-      liveRow(reader, 'member', userId),
+      readLiveRow(reader, 'member', userId),
     ]);
     if (!info || !invitation) {
       throw new Refusal('team:errors.invalidInvitation');
@@ -106,7 +106,7 @@ export function acceptInvitation(
     if (membership?.status === 'active') {
       throw new Refusal('team:errors.alreadyMember', { email: verifiedEmail });
     }
-    assertTeamPlan({ plan: planAt(info, now) });
+    assertTeamPlan({ plan: getEffectivePlan(info, now) });
     const { email, roleId } = invitation;
     const changes = [
       remove('member', invitationId),
@@ -123,7 +123,7 @@ export function declineInvitation(
   verifiedEmail: string,
 ): Promise<void> {
   return database.write(async reader => {
-    const invitation = await liveRow(reader, 'member', invitationId);
+    const invitation = await readLiveRow(reader, 'member', invitationId);
     if (invitation?.status !== 'invited' || invitation.email !== verifiedEmail) {
       return { result: undefined };
     }

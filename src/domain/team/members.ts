@@ -2,7 +2,7 @@ import { remove, update } from '../records/change';
 import type { Meta, Row } from '../records/kinds';
 import type { Records } from '../records/records';
 import { Refusal } from '../refusal';
-import { admitMember, liveRow, type Admitted } from '../sync/admit';
+import { authorizeMember, readLiveRow, type AuthorizedMember } from '../sync/authorization';
 import type { WorkshopReader } from '../sync/database';
 import { commitServerChanges } from '../sync/serverChanges';
 import {
@@ -34,8 +34,12 @@ export async function readCurrentMembers(reader: WorkshopReader): Promise<Row<'m
   return rows as Row<'member'>[];
 }
 
-async function readManagedMember(reader: WorkshopReader, manager: Admitted, memberId: string) {
-  const member = await liveRow(reader, 'member', memberId);
+async function readManagedMember(
+  reader: WorkshopReader,
+  manager: AuthorizedMember,
+  memberId: string,
+) {
+  const member = await readLiveRow(reader, 'member', memberId);
   if (!member || member.status === 'removed') {
     throw new Refusal('team:errors.memberNotFound');
   }
@@ -70,7 +74,7 @@ export function removeMember(context: TeamContext, memberId: string) {
 
 export function leaveWorkshop({ database, userId, now }: TeamContext): Promise<void> {
   return database.write(async reader => {
-    const { access } = await admitMember(reader, userId, now);
+    const { access } = await authorizeMember(reader, userId, now);
     if (access.owner) {
       throw new Refusal('team:errors.ownerCannotLeave');
     }

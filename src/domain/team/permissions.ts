@@ -3,7 +3,7 @@ import { BUILT_IN_ROLES, type Access } from '../access/sections';
 import type { Change } from '../records/change';
 import type { Row } from '../records/kinds';
 import { Refusal } from '../refusal';
-import { admitMember, liveRow, type Admitted } from '../sync/admit';
+import { authorizeMember, readLiveRow, type AuthorizedMember } from '../sync/authorization';
 import type { WorkshopDatabase, WorkshopReader } from '../sync/database';
 import { commitServerChanges } from '../sync/serverChanges';
 
@@ -35,13 +35,13 @@ export function canManageAccess(manager: Access, target: Access): boolean {
   return target.sections.every(section => manager.sections.includes(section));
 }
 
-export function assertCanManageAccess(manager: Admitted, target: Access): void {
+export function assertCanManageAccess(manager: AuthorizedMember, target: Access): void {
   if (!canManageAccess(manager.access, target)) {
     throw new Refusal('team:errors.exceedsOwnRights');
   }
 }
 
-export function assertTeamPlan({ plan }: Pick<Admitted, 'plan'>): void {
+export function assertTeamPlan({ plan }: Pick<AuthorizedMember, 'plan'>): void {
   if (!PLANS[plan].members) {
     throw new Refusal('team:errors.needsTeamPlan');
   }
@@ -52,7 +52,7 @@ export async function readRoleAccess(reader: WorkshopReader, roleId: string): Pr
   if (isBuiltInRole(roleId)) {
     return BUILT_IN_ROLES[roleId];
   }
-  const role = await liveRow(reader, 'role', roleId);
+  const role = await readLiveRow(reader, 'role', roleId);
   if (!role) {
     throw new Refusal('team:errors.roleNotFound');
   }
@@ -62,10 +62,10 @@ export async function readRoleAccess(reader: WorkshopReader, roleId: string): Pr
 /** Commits the result of `buildChanges` for a caller who holds the Team section. */
 export function commitAsManager(
   { database, userId, now }: TeamContext,
-  buildChanges: (reader: WorkshopReader, manager: Admitted) => Promise<Change[]>,
+  buildChanges: (reader: WorkshopReader, manager: AuthorizedMember) => Promise<Change[]>,
 ): Promise<void> {
   return database.write(async reader => {
-    const manager = await admitMember(reader, userId, now);
+    const manager = await authorizeMember(reader, userId, now);
     if (!manager.access.sections.includes('team')) {
       throw new Refusal('common:errors.notAllowed');
     }

@@ -2,7 +2,7 @@ import { SECTIONS } from '../access/sections';
 import { remove, upsert } from '../records/change';
 import type { Fields } from '../records/kinds';
 import { Refusal } from '../refusal';
-import { liveRow, type Admitted } from '../sync/admit';
+import { readLiveRow, type AuthorizedMember } from '../sync/authorization';
 import type { WorkshopReader } from '../sync/database';
 import { readCurrentMembers } from './members';
 import {
@@ -14,11 +14,15 @@ import {
   type TeamContext,
 } from './permissions';
 
-async function assertCanEditRole(reader: WorkshopReader, manager: Admitted, roleId: string) {
+async function assertCanEditRole(
+  reader: WorkshopReader,
+  manager: AuthorizedMember,
+  roleId: string,
+) {
   if (isBuiltInRole(roleId)) {
     throw new Refusal('team:errors.builtInRole');
   }
-  const ownMembership = await liveRow(reader, 'member', manager.userId);
+  const ownMembership = await readLiveRow(reader, 'member', manager.userId);
   if (ownMembership?.roleId === roleId) {
     throw new Refusal('team:errors.ownRights');
   }

@@ -1,6 +1,6 @@
 import { PLAN_IDS, type PlanId } from '../access/plans';
 import { Refusal } from '../refusal';
-import { admitMember } from '../sync/admit';
+import { authorizeMember } from '../sync/authorization';
 import type { WorkshopInfo } from '../sync/database';
 import type { TeamContext } from './permissions';
 
@@ -38,7 +38,7 @@ export function applySubscriptions(
   readSubscriptions: () => Promise<Subscription[]>,
 ): Promise<PlanId> {
   return database.write(async reader => {
-    const { access, pulse } = await admitMember(reader, userId, now);
+    const { access, pulse } = await authorizeMember(reader, userId, now);
     if (!access.owner) {
       throw new Refusal('plans:errors.ownerOnly');
     }

@@ -10,7 +10,7 @@ export function openBrowserFile(file: File): OpenedFile {
   };
 }
 
-const DOWNLOAD_WINDOW_MS = 60_000;
+const URL_LIFETIME_MS = 60_000;
 
 export const browserFiles: Files = {
   pick: () =>
@@ -31,7 +31,7 @@ export const browserFiles: Files = {
     );
     link.download = name;
     link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_WINDOW_MS);
+    setTimeout(() => URL.revokeObjectURL(link.href), URL_LIFETIME_MS);
     return true;
   },
 };

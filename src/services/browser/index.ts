@@ -1,21 +1,21 @@
 import { lazy } from 'react';
 import type { Services } from '..';
-import { systemDevice } from '../systemDevice';
-import { systemLocale } from '../systemLocale';
+import { createSystemDevice } from '../systemDevice';
+import { getSystemLocale } from '../systemLocale';
 import { createBrowserCloudServices } from './cloud';
 import { browserFiles } from './files';
 import { browserLogoPicker } from './logoPicker';
 import { droppedFiles } from './models/droppedFiles';
 import { browserPdf } from './pdf';
-import { browserTabs } from './tabs';
+import { createTabWriters } from './tabs';
 import { createBrowserTeamServices } from './team';
 import { browserTextSharing } from './textSharing';
 import { browserTouchScrollGuard } from './touchScrollGuard';
 
-export function browserServices(): Services {
+export function createBrowserServices(): Services {
   return {
-    device: systemDevice(browserTabs()),
-    locale: systemLocale(),
+    device: createSystemDevice(createTabWriters()),
+    locale: getSystemLocale(),
     files: browserFiles,
     textSharing: browserTextSharing,
     touchScrollGuard: browserTouchScrollGuard,

@@ -2,11 +2,11 @@ import type { Writers } from '@/store/device';
 
 const NAME = 'layerworth-store';
 
-/** Tabs share one storage, so they take turns and tell each other of writes. */
-export function browserTabs(): Writers {
+/** Tabs share one storage, so a Web Lock serializes their writes and a channel broadcasts them. */
+export function createTabWriters(): Writers {
   const channel = new BroadcastChannel(NAME);
   return {
-    exclusively: async work => await navigator.locks.request(NAME, work),
+    exclusively: async task => await navigator.locks.request(NAME, task),
     announceWrite: () => channel.postMessage(null),
     onOthersWrite(listener) {
       channel.addEventListener('message', listener);

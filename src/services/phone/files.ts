@@ -19,9 +19,9 @@ export async function openCopy(uri: string, name: string): Promise<OpenedFile> {
   return {
     name,
     size,
-    async read(offset, wanted) {
+    async read(offset, maxLength) {
       // To the library, a length of 0 means the rest of the file.
-      const length = Math.min(wanted, size - offset);
+      const length = Math.min(maxLength, size - offset);
       return toByteArray(length > 0 ? await read(path, length, offset, 'base64') : '');
     },
   };

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
-import { soleWriter } from '@/store/device';
+import { createSingleWriter } from '@/store/device';
 import type { Services } from '..';
-import { systemDevice } from '../systemDevice';
-import { systemLocale } from '../systemLocale';
+import { createSystemDevice } from '../systemDevice';
+import { getSystemLocale } from '../systemLocale';
 import { phoneAddressBook } from './addressBook';
 import { createPhoneCloudServices } from './cloud';
 import { phoneFiles } from './files';
@@ -20,8 +20,8 @@ import { phoneTextSharing } from './textSharing';
 
 export function phoneServices(): Services {
   return {
-    device: systemDevice(soleWriter()),
-    locale: systemLocale(),
+    device: createSystemDevice(createSingleWriter()),
+    locale: getSystemLocale(),
     files: phoneFiles,
     textSharing: phoneTextSharing,
     incomingFiles: sharedFiles,

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Refusal } from '@/domain/refusal';
 import { LIST_WORKSHOPS } from '@/domain/server/syncCallables';
-import { soleWriter } from '../device';
+import { createSingleWriter } from '../device';
 import type { Store } from '../openStore';
 import { accountCachePreference, type AccountCache } from './accountCache';
 import type { AccountServer, AccountUser } from './accountServer';
@@ -24,7 +24,7 @@ function ignoreError(): void {}
 export class AccountManager {
   readonly state: StoreApi<AccountState>;
   readonly sync: SyncController;
-  private readonly serverTasks = soleWriter();
+  private readonly serverTasks = createSingleWriter();
   private isSigningOut = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 

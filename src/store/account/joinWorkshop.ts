@@ -34,7 +34,7 @@ async function claimLocalSlot(
     return undefined;
   }
   const claimedSlot = { ...localSlot, account: { userId, workshopId } };
-  await workshops.rearrange(({ activeId, slots }) => ({
+  await workshops.updateIndex(({ activeId, slots }) => ({
     activeId,
     slots: slots.map(slot => (slot.id === claimedSlot.id ? claimedSlot : slot)),
   }));

@@ -1,6 +1,6 @@
 import { mayChange } from '@/domain/access/writing';
 import { recreate } from '@/domain/records/copy';
-import { SOLE_ID } from '@/domain/records/kinds';
+import { SOLE_ID, type Fields } from '@/domain/records/kinds';
 import { fieldsOf } from '@/domain/records/merge';
 import { settingsOf, updateSettings } from '@/domain/records/settings';
 import { Refusal } from '@/domain/refusal';
@@ -27,7 +27,8 @@ function copyMissingSettings(source: Replica, target: Replica): Promise<void> {
   const missingFields = Object.entries(sourceSettings ? fieldsOf(sourceSettings) : {}).filter(
     ([name]) => (targetSettings[name] ?? '') === '',
   );
-  return target.commit(() => updateSettings(Object.fromEntries(missingFields)));
+  const fields = Object.fromEntries(missingFields) as Partial<Fields<'settings'>>;
+  return target.commit(() => updateSettings(fields));
 }
 
 /**

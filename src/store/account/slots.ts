@@ -31,14 +31,14 @@ export async function loadReplica(workshops: Workshops, slot: Slot): Promise<Rep
 }
 
 export function openSlot(workshops: Workshops, slot: Slot): Promise<void> {
-  return workshops.rearrange(index => ({ ...index, activeId: slot.id }));
+  return workshops.updateIndex(index => ({ ...index, activeId: slot.id }));
 }
 
 /** Adds and opens an empty workshop. If another tab added one for the same account first, opens that. */
 export async function addEmptySlot(workshops: Workshops, workshop: NewWorkshop): Promise<void> {
   await workshops.add(workshop);
   const addedId = workshops.current.getState().activeId;
-  await workshops.rearrange(index => {
+  await workshops.updateIndex(index => {
     const firstSlot = findAccountSlot(index.slots, workshop.account);
     if (!firstSlot || firstSlot.id === addedId) {
       return index;
@@ -73,7 +73,7 @@ export async function eraseSlot(workshops: Workshops, slot: Slot): Promise<void>
   if (slot.id === getActiveSlot(workshops)?.id) {
     await openLocalWorkshop(workshops);
   }
-  await workshops.rearrange(({ activeId, slots }) => ({
+  await workshops.updateIndex(({ activeId, slots }) => ({
     activeId,
     slots: slots.filter(({ id }) => id !== slot.id),
   }));

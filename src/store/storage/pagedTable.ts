@@ -8,20 +8,20 @@ export interface Page {
   size: number;
 }
 
-// New rows fill a page to the first size. A row that grows one past the second
-// moves out, so no value comes near Android's 2 MB.
+// New rows fill a page to `FILL_SIZE`. A row that grows its page past `MAX_SIZE`
+// moves to another, so no value approaches Android's limit of 2 MB.
 const FILL_SIZE = 64_000;
 const MAX_SIZE = 128_000;
 
-const sizeOf = (row: Stored | undefined) => (row ? JSON.stringify(row).length + 1 : 0);
+const getRowSize = (row: Stored | undefined) => (row ? JSON.stringify(row).length + 1 : 0);
 
 /** Rows packed into numbered pages: few values to read at start, little to rewrite. */
 export class PagedTable {
   private readonly pages: (Page | undefined)[] = [];
-  private readonly pageOf = new Map<string, number>();
+  private readonly pageIndexById = new Map<string, number>();
 
   get(id: string): Stored | undefined {
-    return this.pages[this.pageOf.get(id) ?? -1]?.rows.get(id);
+    return this.pages[this.pageIndexById.get(id) ?? -1]?.rows.get(id);
   }
 
   rows(): Stored[] {
@@ -30,53 +30,54 @@ export class PagedTable {
     return rows;
   }
 
-  /** The pages that these writes would alter. The table itself stays as it is. */
-  plan(writes: readonly { id: string; row: Stored | undefined }[]): Map<number, Page> {
-    const altered = new Map<number, Page>();
-    const sizeAt = (number: number) => (altered.get(number) ?? this.pages[number])?.size ?? 0;
-    const edit = (number: number) => {
-      const page = altered.get(number) ?? {
-        rows: new Map(this.pages[number]?.rows),
-        size: sizeAt(number),
+  /** Returns copies of the pages that `writes` change, by index. Does not modify the table. */
+  buildChangedPages(writes: readonly { id: string; row: Stored | undefined }[]): Map<number, Page> {
+    const changedPages = new Map<number, Page>();
+    const getPageSize = (pageIndex: number) =>
+      (changedPages.get(pageIndex) ?? this.pages[pageIndex])?.size ?? 0;
+    const getWritablePage = (pageIndex: number) => {
+      const page = changedPages.get(pageIndex) ?? {
+        rows: new Map(this.pages[pageIndex]?.rows),
+        size: getPageSize(pageIndex),
       };
-      altered.set(number, page);
+      changedPages.set(pageIndex, page);
       return page;
     };
-    const fits = (number: number, size: number, limit: number) =>
-      sizeAt(number) === 0 || sizeAt(number) + size <= limit;
+    const hasCapacity = (pageIndex: number, size: number, limit: number) =>
+      getPageSize(pageIndex) === 0 || getPageSize(pageIndex) + size <= limit;
 
-    let open = 0;
+    let freeIndex = 0;
     new Map(writes.map(({ id, row }) => [id, row])).forEach((row, id) => {
-      const home = this.pageOf.get(id);
-      const size = sizeOf(row);
-      if (home !== undefined) {
-        const page = edit(home);
-        page.size = page.rows.size === 1 ? 0 : page.size - sizeOf(page.rows.get(id));
+      const currentIndex = this.pageIndexById.get(id);
+      const size = getRowSize(row);
+      if (currentIndex !== undefined) {
+        const page = getWritablePage(currentIndex);
+        page.size = page.rows.size === 1 ? 0 : page.size - getRowSize(page.rows.get(id));
         page.rows.delete(id);
       }
       if (row) {
-        const stays = home !== undefined && fits(home, size, MAX_SIZE);
-        while (!stays && !fits(open, size, FILL_SIZE)) {
-          open += 1;
+        const keepsPage = currentIndex !== undefined && hasCapacity(currentIndex, size, MAX_SIZE);
+        while (!keepsPage && !hasCapacity(freeIndex, size, FILL_SIZE)) {
+          freeIndex += 1;
         }
-        const page = edit(stays ? home : open);
+        const page = getWritablePage(keepsPage ? currentIndex : freeIndex);
         page.rows.set(id, row);
         page.size += size;
       }
     });
-    return altered;
+    return changedPages;
   }
 
-  /** Takes in pages that were saved or read. Returns the ids they held before. */
-  adopt(pages: ReadonlyMap<number, Page>): string[] {
-    const before = [...pages.keys()].flatMap(number => [
-      ...(this.pages[number]?.rows.keys() ?? []),
+  /** Replaces pages by index. Returns the ids of the rows in the replaced pages. */
+  setPages(pages: ReadonlyMap<number, Page>): string[] {
+    const previousIds = [...pages.keys()].flatMap(pageIndex => [
+      ...(this.pages[pageIndex]?.rows.keys() ?? []),
     ]);
-    before.forEach(id => this.pageOf.delete(id));
-    pages.forEach((page, number) => {
-      this.pages[number] = page;
-      page.rows.forEach((_, id) => this.pageOf.set(id, number));
+    previousIds.forEach(id => this.pageIndexById.delete(id));
+    pages.forEach((page, pageIndex) => {
+      this.pages[pageIndex] = page;
+      page.rows.forEach((_, id) => this.pageIndexById.set(id, pageIndex));
     });
-    return before;
+    return previousIds;
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Device } from '../device';
 import { PagedTable, type Page, type Stored } from './pagedTable';
-import { parseOrSetAside, readValues, readVersioned, STORE_FORMAT } from './values';
+import { parseOrQuarantine, readValues, readVersioned, STORE_FORMAT } from './values';
 
 export interface TableWrite {
   table: string;
@@ -23,7 +23,7 @@ const isHead = (value: unknown): value is Head => headSchema.safeParse(value).su
 const isPage = (value: unknown): value is Stored[] =>
   Array.isArray(value) && value.every(row => typeof row?.id === 'string');
 
-const RECENT_SAVES = 20;
+const MAX_RECENT_SAVES = 20;
 
 /**
  * Named tables under one key prefix, held in memory and saved atomically.
@@ -31,7 +31,7 @@ const RECENT_SAVES = 20;
  */
 export class TableStore {
   /** Set once a page could not be read. */
-  lostRows = false;
+  hasUnreadablePage = false;
   private readonly tables = new Map<string, PagedTable>();
   private head: Head | undefined;
 
@@ -51,21 +51,21 @@ export class TableStore {
   /** Reads what is on disk and not yet in memory, and reports each row it touches. */
   async refresh(onRow: (table: string, id: string, row?: Stored) => void): Promise<void> {
     const head = await readVersioned(this.device, `${this.prefix}head`, isHead);
-    const behind = head && this.head ? head.version - this.head.version : Infinity;
-    if (behind === 0) {
+    const missedSaveCount = head && this.head ? head.version - this.head.version : Infinity;
+    if (missedSaveCount === 0) {
       return;
     }
     const names =
-      head && behind > 0 && behind <= head.recent.length
-        ? [...new Set(head.recent.slice(-behind).flat())]
-        : await this.pageNames();
+      head && missedSaveCount > 0 && missedSaveCount <= head.recent.length
+        ? [...new Set(head.recent.slice(-missedSaveCount).flat())]
+        : await this.listPageNames();
     if (this.head && !head && names.length === 0) {
-      throw new Error('These tables were removed in another tab');
+      throw new Error(`The tables under ${this.prefix} were removed by another tab`);
     }
     for (const [name, pages] of await this.readPages(names)) {
       const table = this.table(name);
-      const gone = table.adopt(pages).filter(id => !table.get(id));
-      gone.forEach(id => onRow(name, id));
+      const removedIds = table.setPages(pages).filter(id => !table.get(id));
+      removedIds.forEach(id => onRow(name, id));
       pages.forEach(page => page.rows.forEach((row, id) => onRow(name, id, row)));
     }
     this.head = head;
@@ -73,29 +73,29 @@ export class TableStore {
 
   /** If this fails, memory and disk are both as they were. */
   async save(writes: readonly TableWrite[]): Promise<void> {
-    const plans = [...new Set(writes.map(write => write.table))].map(name => ({
+    const changedTables = [...new Set(writes.map(write => write.table))].map(name => ({
       name,
-      pages: this.table(name).plan(writes.filter(write => write.table === name)),
+      pages: this.table(name).buildChangedPages(writes.filter(write => write.table === name)),
     }));
     const values: Record<string, string> = {};
     const names: string[] = [];
-    for (const { name, pages } of plans) {
-      pages.forEach((page, number) => {
-        names.push(`${name}/${number}`);
-        values[`${this.prefix}${name}/${number}`] = JSON.stringify([...page.rows.values()]);
+    for (const { name, pages } of changedTables) {
+      pages.forEach((page, pageIndex) => {
+        names.push(`${name}/${pageIndex}`);
+        values[`${this.prefix}${name}/${pageIndex}`] = JSON.stringify([...page.rows.values()]);
       });
     }
     const head: Head = {
       format: STORE_FORMAT,
       version: (this.head?.version ?? 0) + 1,
-      recent: [...(this.head?.recent ?? []), names].slice(-RECENT_SAVES),
+      recent: [...(this.head?.recent ?? []), names].slice(-MAX_RECENT_SAVES),
     };
     await this.device.storage.setMany({ ...values, [`${this.prefix}head`]: JSON.stringify(head) });
     this.head = head;
-    plans.forEach(({ name, pages }) => this.table(name).adopt(pages));
+    changedTables.forEach(({ name, pages }) => this.table(name).setPages(pages));
   }
 
-  private async pageNames(): Promise<string[]> {
+  private async listPageNames(): Promise<string[]> {
     const keys = await this.device.storage.getAllKeys();
     return keys
       .filter(key => key.startsWith(this.prefix) && /\/\d+$/.test(key))
@@ -109,14 +109,14 @@ export class TableStore {
     );
     const byTable = new Map<string, Map<number, Page>>();
     for (const name of names) {
-      const [table = '', number] = name.split('/');
+      const [table = '', pageIndex] = name.split('/');
       const text = texts[this.prefix + name];
-      const list = await parseOrSetAside(this.device, this.prefix + name, text, isPage);
-      this.lostRows ||= !list;
+      const list = await parseOrQuarantine(this.device, this.prefix + name, text, isPage);
+      this.hasUnreadablePage ||= !list;
       const rows = new Map<string, Stored>();
       list?.forEach(row => rows.set(row.id, row));
       const page = { rows, size: text && rows.size > 0 ? text.length : 0 };
-      byTable.set(table, (byTable.get(table) ?? new Map()).set(Number(number), page));
+      byTable.set(table, (byTable.get(table) ?? new Map()).set(Number(pageIndex), page));
     }
     return byTable;
   }

@@ -30,8 +30,8 @@ export async function removeValues(storage: KeyValueStorage, keys: readonly stri
 
 export const SET_ASIDE_PREFIX = 'unreadable/';
 
-/** Parses a stored value. One that cannot be read is moved aside, never dropped. */
-export async function parseOrSetAside<Value>(
+/** Parses a stored value. An invalid one is moved under `SET_ASIDE_PREFIX`, never deleted. */
+export async function parseOrQuarantine<Value>(
   device: Device,
   key: string,
   text: string | null | undefined,
@@ -61,7 +61,7 @@ export async function readVersioned<Value>(
 ): Promise<Value | undefined> {
   const isNewer = (value: unknown) => Number(Object(value).format) > STORE_FORMAT;
   const { [key]: text } = await device.storage.getMany([key]);
-  const stored = await parseOrSetAside(
+  const stored = await parseOrQuarantine(
     device,
     key,
     text,

@@ -2,26 +2,26 @@ import { visibleRow } from '@/domain/access/reading';
 import type { Access } from '@/domain/access/sections';
 import { KIND_NAMES, KINDS } from '@/domain/records/kinds';
 import { stampTime } from '@/domain/records/stamp';
-import { PROTOCOL, type PullReply, type SyncServer } from '@/domain/sync/protocol';
+import { PROTOCOL, type Cursors, type PullReply, type SyncServer } from '@/domain/sync/protocol';
 import type { Replica } from '../replica';
-import { drop, OUTBOX_TABLE, put, putLink, type SyncLink } from '../replicaState';
+import { drop, OUTBOX_TABLE, put, putLink } from '../replicaState';
 import type { TableWrite } from '../storage/tableStore';
-import { linkOf } from './send';
+import { requireLink } from './send';
 
 // A smaller difference is the network's delay rather than a wrong clock.
 const CLOCK_TOLERANCE_MS = 2000;
 
-function sameAccess(a: Access, b: Access): boolean {
+function isSameAccess(a: Access, b: Access): boolean {
   return (
     a.seeMoney === b.seeMoney && a.owner === b.owner && a.sections.join() === b.sections.join()
   );
 }
 
-/** Removes at once what the new role forbids, and arranges to pull afresh. */
+/** Removes at once what the new role forbids, and resets the cursors. */
 function changeRole(replica: Replica, access: Access): Promise<void> {
   return replica.transact(
     state => {
-      const member = { userId: linkOf(replica).userId, access };
+      const member = { userId: requireLink(replica).userId, access };
       const stripped = KIND_NAMES.flatMap(kind =>
         replica.storedRows(kind).flatMap(stored => {
           const row = visibleRow(member, kind, stored);
@@ -35,79 +35,93 @@ function changeRole(replica: Replica, access: Access): Promise<void> {
 }
 
 interface Download {
-  /** The link as it was when the first page was asked for. */
-  from: SyncLink;
-  last: PullReply;
+  /** The cursors of the first request. */
+  startCursors: Cursors;
+  lastPage: PullReply;
   rows: TableWrite[];
   clockOffset: number;
 }
 
-/** Resolves to false when another tab pulled meanwhile, which makes these pages stale. */
+/** The server read `serverTime` at some device time between `sentAt` and `receivedAt`. */
+function estimateClockOffset(serverTime: number, sentAt: number, receivedAt: number): number {
+  const offset = serverTime - Math.min(Math.max(serverTime, sentAt), receivedAt);
+  return Math.abs(offset) > CLOCK_TOLERANCE_MS ? Math.round(offset) : 0;
+}
+
+/** Resolves to null if the member's access has changed, which invalidates the cursors. */
+async function downloadPages(
+  replica: Replica,
+  server: SyncServer,
+  onProgress: (rowCount: number) => void,
+): Promise<Download | null> {
+  const { workshopId, access, cursors: startCursors } = requireLink(replica);
+  const rows: TableWrite[] = [];
+  let cursors = startCursors;
+  for (;;) {
+    const sentAt = replica.device.now();
+    const page = await server.pull({ protocol: PROTOCOL, workshopId, cursors });
+    const clockOffset = estimateClockOffset(page.now, sentAt, replica.device.now());
+    if (!isSameAccess(page.access, access)) {
+      await changeRole(replica, page.access);
+      return null;
+    }
+    for (const kind of KIND_NAMES) {
+      page.rows[kind]?.forEach(row => rows.push(put(kind, row)));
+    }
+    if (page.done) {
+      return { startCursors, lastPage: page, rows, clockOffset };
+    }
+    cursors = page.cursors;
+    onProgress(rows.length);
+  }
+}
+
+/** Resolves to false if another tab pulled meanwhile, which makes `download` stale. */
 async function applyDownload(replica: Replica, download: Download): Promise<boolean> {
-  const { from, last, rows, clockOffset } = download;
-  const { cursors, rev, epoch, now, plan } = last;
-  let current = false;
+  const { startCursors, lastPage, rows, clockOffset } = download;
+  const { rev, epoch, now, plan } = lastPage;
+  // A kind that this version does not know is pulled whole once it does.
+  const cursors = Object.fromEntries(
+    Object.entries(lastPage.cursors).filter(([kind]) => kind in KINDS),
+  );
+  let isCurrent = false;
   await replica.transact(
     state => {
-      const link = linkOf(replica);
-      current =
-        JSON.stringify(link.cursors) === JSON.stringify(from.cursors) &&
-        sameAccess(link.access, last.access);
-      if (!current) {
+      const link = requireLink(replica);
+      isCurrent =
+        JSON.stringify(link.cursors) === JSON.stringify(startCursors) &&
+        isSameAccess(link.access, lastPage.access);
+      if (!isCurrent) {
         return [];
       }
-      const arrived = replica.outbox
+      const appliedEntries = replica.outbox
         .inOrder()
         .filter(entry => entry.seq <= link.settledSeq && rev >= link.settledRev);
-      const ranAhead = state.lastStamp && stampTime(state.lastStamp) > now + CLOCK_TOLERANCE_MS;
+      const hasFutureStamp =
+        state.lastStamp && stampTime(state.lastStamp) > now + CLOCK_TOLERANCE_MS;
       return [
         ...rows,
-        ...arrived.map(entry => drop(OUTBOX_TABLE, entry.id)),
+        ...appliedEntries.map(entry => drop(OUTBOX_TABLE, entry.id)),
         putLink(
-          { ...state, plan, lastStamp: ranAhead ? null : state.lastStamp },
+          { ...state, plan, lastStamp: hasFutureStamp ? null : state.lastStamp },
           { cursors, rev, epoch, clockOffset, lastSyncAt: now },
         ),
       ];
     },
-    Object.keys(from.cursors).length === 0 ? { bulk: true } : {},
+    Object.keys(startCursors).length === 0 ? { bulk: true } : {},
   );
-  return current;
+  return isCurrent;
 }
 
 /** Pulls every page, then applies them in one write, so half an action is never seen. */
 export async function pullChanges(
   replica: Replica,
   server: SyncServer,
-  onProgress: (records: number) => void,
+  onProgress: (rowCount: number) => void,
 ): Promise<void> {
-  const from = linkOf(replica);
-  const rows: TableWrite[] = [];
-  let { cursors } = from;
-  for (;;) {
-    const askedAt = replica.device.now();
-    const page = await server.pull({ protocol: PROTOCOL, workshopId: from.workshopId, cursors });
-    // The server read its clock at some time between the question and the answer.
-    const ahead = page.now - Math.min(Math.max(page.now, askedAt), replica.device.now());
-    if (!sameAccess(page.access, from.access)) {
-      await changeRole(replica, page.access);
-      break;
-    }
-    for (const kind of KIND_NAMES) {
-      page.rows[kind]?.forEach(row => rows.push(put(kind, row)));
-    }
-    cursors = page.cursors;
-    if (!page.done) {
-      onProgress(rows.length);
-      continue;
-    }
-    // A kind that this version does not know is pulled whole once it does.
-    const known = Object.entries(cursors).filter(([kind]) => kind in KINDS);
-    const last = { ...page, cursors: Object.fromEntries(known) };
-    const clockOffset = Math.abs(ahead) > CLOCK_TOLERANCE_MS ? Math.round(ahead) : 0;
-    if (await applyDownload(replica, { from, last, rows, clockOffset })) {
-      return;
-    }
-    break;
+  let isApplied = false;
+  while (!isApplied) {
+    const download = await downloadPages(replica, server, onProgress);
+    isApplied = download !== null && (await applyDownload(replica, download));
   }
-  return pullChanges(replica, server, onProgress);
 }

@@ -1,7 +1,7 @@
 import type { ChangeSet } from '@/domain/records/change';
 import { recreate } from '@/domain/records/copy';
 import {
-  firstPush,
+  takePushBatch,
   PROTOCOL,
   SYNC_LIMITS,
   UNSEQUENCED,
@@ -23,9 +23,9 @@ import {
 import type { TableWrite } from '../storage/tableStore';
 import { listUserRecords } from '../userRecords';
 
-export function linkOf(replica: Replica): SyncLink {
+export function requireLink(replica: Replica): SyncLink {
   if (!replica.state.link) {
-    throw new Error('This workshop does not sync');
+    throw new Error('Sync requires replica.state.link to be set');
   }
   return replica.state.link;
 }
@@ -36,21 +36,25 @@ export function waitingEntries(replica: Replica): OutboxEntry[] {
   return replica.outbox.inOrder().filter(entry => entry.seq > settledSeq);
 }
 
-function send(replica: Replica, server: SyncServer, sets: ChangeSet[]): Promise<PushReply> {
+function pushChangeSets(
+  replica: Replica,
+  server: SyncServer,
+  sets: ChangeSet[],
+): Promise<PushReply> {
   return server.push({
     protocol: PROTOCOL,
-    workshopId: linkOf(replica).workshopId,
+    workshopId: requireLink(replica).workshopId,
     deviceId: replica.state.deviceId,
     sets: sets.map(({ seq, changes, bulk }) => ({ seq, changes, ...(bulk && { bulk }) })),
   });
 }
 
-function noticeWrite(replica: Replica, outcome: Outcome, sets: ChangeSet[]): TableWrite {
-  const stamp = { id: replica.newId(), at: replica.now() };
+function buildNoticeWrite(replica: Replica, outcome: Outcome, sets: ChangeSet[]): TableWrite {
+  const metadata = { id: replica.newId(), at: replica.now() };
   if ('given' in outcome) {
     const { orderId, proposed, given } = outcome;
     return put<SyncNotice>(NOTICE_TABLE, {
-      ...stamp,
+      ...metadata,
       type: 'renumbered',
       orderId,
       proposed,
@@ -60,7 +64,7 @@ function noticeWrite(replica: Replica, outcome: Outcome, sets: ChangeSet[]): Tab
   const set =
     outcome.seq === UNSEQUENCED ? sets[outcome.index] : sets.find(({ seq }) => seq === outcome.seq);
   return put<SyncNotice>(NOTICE_TABLE, {
-    ...stamp,
+    ...metadata,
     type: 'refused',
     reason: outcome.refused,
     changes: set?.changes ?? [],
@@ -68,40 +72,42 @@ function noticeWrite(replica: Replica, outcome: Outcome, sets: ChangeSet[]): Tab
 }
 
 /**
- * Sends the records that the workshop held before it synced. They stand still
+ * Sends the records that the workshop held before it synced. They do not change
  * meanwhile, because new actions go to the outbox, so a count is enough to resume.
  */
-export async function uploadStored(
+export async function uploadStoredRecords(
   replica: Replica,
   server: SyncServer,
-  onProgress: (done: number, total: number) => void,
+  onProgress: (uploadedCount: number, totalCount: number) => void,
 ): Promise<void> {
-  let done = linkOf(replica).uploaded;
-  if (done === null) {
+  let uploadedCount = requireLink(replica).uploaded;
+  if (uploadedCount === null) {
     return;
   }
   const records = listUserRecords(replica);
-  while (done !== null) {
-    const from: number = done;
-    onProgress(from, records.length);
-    const sets = firstPush(
-      records.slice(from, from + SYNC_LIMITS.changesPerPush).map(({ kind, row }): ChangeSet => ({
-        seq: UNSEQUENCED,
-        bulk: true,
-        changes: [recreate(kind, row)],
-      })),
+  while (uploadedCount !== null) {
+    const startIndex: number = uploadedCount;
+    onProgress(startIndex, records.length);
+    const sets = takePushBatch(
+      records
+        .slice(startIndex, startIndex + SYNC_LIMITS.changesPerPush)
+        .map(({ kind, row }): ChangeSet => ({
+          seq: UNSEQUENCED,
+          bulk: true,
+          changes: [recreate(kind, row)],
+        })),
     );
-    const { outcomes } = await send(replica, server, sets);
-    const sent = from + sets.length;
+    const { outcomes } = await pushChangeSets(replica, server, sets);
+    const endIndex = startIndex + sets.length;
     await replica.transact(state =>
-      state.link?.uploaded === from
+      state.link?.uploaded === startIndex
         ? [
-            ...outcomes.map(outcome => noticeWrite(replica, outcome, sets)),
-            putLink(state, { uploaded: sent < records.length ? sent : null }),
+            ...outcomes.map(outcome => buildNoticeWrite(replica, outcome, sets)),
+            putLink(state, { uploaded: endIndex < records.length ? endIndex : null }),
           ]
         : [],
     );
-    done = linkOf(replica).uploaded;
+    uploadedCount = requireLink(replica).uploaded;
   }
 }
 
@@ -110,21 +116,21 @@ export async function pushNext(replica: Replica, server: SyncServer): Promise<bo
   let sets: OutboxEntry[] = [];
   let lastSeq = 0;
   await replica.transact(state => {
-    sets = firstPush(waitingEntries(replica));
+    sets = takePushBatch(waitingEntries(replica));
     lastSeq = sets[sets.length - 1]?.seq ?? 0;
-    return lastSeq > linkOf(replica).sentSeq ? [putLink(state, { sentSeq: lastSeq })] : [];
+    return lastSeq > requireLink(replica).sentSeq ? [putLink(state, { sentSeq: lastSeq })] : [];
   });
   if (sets.length === 0) {
     return false;
   }
-  const reply = await send(replica, server, sets);
+  const reply = await pushChangeSets(replica, server, sets);
   await replica.transact(state => {
     // Another tab may have had the same answer first.
-    const { settledSeq, settledRev } = linkOf(replica);
-    const news = reply.outcomes.filter(outcome => outcome.seq > settledSeq);
+    const { settledSeq, settledRev } = requireLink(replica);
+    const newOutcomes = reply.outcomes.filter(outcome => outcome.seq > settledSeq);
     return [
-      ...news.map(outcome => noticeWrite(replica, outcome, sets)),
-      ...news.flatMap(outcome =>
+      ...newOutcomes.map(outcome => buildNoticeWrite(replica, outcome, sets)),
+      ...newOutcomes.flatMap(outcome =>
         'refused' in outcome ? drop(OUTBOX_TABLE, String(outcome.seq)) : [],
       ),
       putLink(state, {

@@ -3,7 +3,7 @@ import { SyncStop, type Pulse, type StopReason, type SyncServer } from '@/domain
 import type { Replica } from '../replica';
 import { putState } from '../replicaState';
 import { pullChanges } from './receive';
-import { linkOf, pushNext, uploadStored } from './send';
+import { requireLink, pushNext, uploadStoredRecords } from './send';
 
 export type SyncStatus =
   | { phase: 'connecting' | 'connected' | 'offline' }
@@ -11,20 +11,20 @@ export type SyncStatus =
   | { phase: 'downloading'; done: number }
   | { phase: 'stopped'; reason: StopReason };
 
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 30_000;
+const MIN_RETRY_DELAY_MS = 500;
+const MAX_RETRY_DELAY_MS = 30_000;
 /** Autosaves wait this long, so that a burst of typing goes as one change set. */
 const AUTOSAVE_DELAY_MS = 600;
 
-/** Keeps one workshop in step with the server until it is stopped. */
+/** Syncs one workshop with the server until `stop` is called. */
 export class SyncLoop {
   readonly status = createStore<SyncStatus>(() => ({ phase: 'connecting' }));
-  private round: Promise<void> | null = null;
-  private wantedAgain = false;
-  private ended = false;
-  private failures = 0;
+  private activeRun: Promise<void> | null = null;
+  private isSyncRequested = false;
+  private isStopped = false;
+  private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private unwatch: (() => void) | null = null;
+  private unwatchPulse: (() => void) | null = null;
   private readonly unsubscribe: () => void;
 
   constructor(
@@ -35,47 +35,47 @@ export class SyncLoop {
     this.syncNow();
   }
 
-  /** Resolves when the attempt is over; the status tells how it went. */
+  /** Never rejects: `status` holds the result of the attempt. */
   syncNow(): Promise<void> {
-    this.wantedAgain = true;
-    if (!this.round) {
-      const round: Promise<void> = Promise.resolve().then(() =>
-        this.run(() => this.round === round),
+    this.isSyncRequested = true;
+    if (!this.activeRun) {
+      const activeRun: Promise<void> = Promise.resolve().then(() =>
+        this.run(() => this.activeRun === activeRun),
       );
-      this.round = round;
+      this.activeRun = activeRun;
     }
-    return this.round;
+    return this.activeRun;
   }
 
   /**
    * For a reconnect or a return to the foreground. A call that hangs on the old
-   * connection is left behind, which is safe because every step can be repeated.
+   * connection is abandoned, which is safe because every step is idempotent.
    */
   wake(): Promise<void> {
-    this.failures = 0;
-    this.round = null;
+    this.failureCount = 0;
+    this.activeRun = null;
     this.server.reconnect().catch(() => undefined);
     return this.syncNow();
   }
 
   markOffline(): void {
-    this.report({ phase: 'offline' });
+    this.setStatus({ phase: 'offline' });
   }
 
   stop(): void {
-    this.ended = true;
+    this.isStopped = true;
     this.unsubscribe();
-    this.unwatch?.();
+    this.unwatchPulse?.();
     clearTimeout(this.timer);
   }
 
   private async run(isCurrent: () => boolean): Promise<void> {
     try {
-      while (this.wantedAgain && !this.ended && isCurrent()) {
-        this.wantedAgain = false;
+      while (this.isSyncRequested && !this.isStopped && isCurrent()) {
+        this.isSyncRequested = false;
         clearTimeout(this.timer);
         this.timer = undefined;
-        await this.exchange();
+        await this.pushAndPull();
       }
     } catch (error) {
       if (isCurrent()) {
@@ -83,29 +83,32 @@ export class SyncLoop {
       }
     }
     if (isCurrent()) {
-      this.round = null;
-      if (this.wantedAgain) {
-        this.syncLater(FIRST_RETRY_MS);
+      this.activeRun = null;
+      if (this.isSyncRequested) {
+        this.scheduleSync(MIN_RETRY_DELAY_MS);
       }
     }
   }
 
-  private async exchange(): Promise<void> {
+  private async pushAndPull(): Promise<void> {
     const { replica, server } = this;
     this.watchPulse();
-    await uploadStored(replica, server, (done, total) =>
-      this.report({ phase: 'uploading', done, total }),
+    await uploadStoredRecords(replica, server, (done, total) =>
+      this.setStatus({ phase: 'uploading', done, total }),
     );
-    let more = true;
-    while (more && !this.ended) {
-      more = await pushNext(replica, server);
+    let hasMore = true;
+    while (hasMore && !this.isStopped) {
+      hasMore = await pushNext(replica, server);
     }
-    if (linkOf(replica).lastSyncAt === null) {
-      this.report({ phase: 'downloading', done: 0 });
+    if (requireLink(replica).lastSyncAt === null) {
+      this.setStatus({ phase: 'downloading', done: 0 });
     }
-    await pullChanges(replica, server, done => this.report({ phase: 'downloading', done }));
-    this.failures = this.unwatch ? 0 : this.failures;
-    this.report({ phase: 'connected' });
+    await pullChanges(replica, server, done => this.setStatus({ phase: 'downloading', done }));
+    // While the listener keeps failing, its retries must keep backing off.
+    if (this.unwatchPulse) {
+      this.failureCount = 0;
+    }
+    this.setStatus({ phase: 'connected' });
   }
 
   private async onFailure(error: unknown): Promise<void> {
@@ -114,7 +117,7 @@ export class SyncLoop {
       await this.replica
         .transact(state => (plan && plan !== state.plan ? [putState({ ...state, plan })] : []))
         .catch(() => undefined);
-      this.report({ phase: 'stopped', reason });
+      this.setStatus({ phase: 'stopped', reason });
     } else {
       this.markOffline();
       this.retryWithBackoff();
@@ -122,36 +125,39 @@ export class SyncLoop {
   }
 
   private retryWithBackoff(): void {
-    const delay = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * Math.pow(2, this.failures));
-    this.failures += 1;
-    this.syncLater(delay * (0.5 + Math.random() / 2));
+    const delayMs = Math.min(
+      MAX_RETRY_DELAY_MS,
+      MIN_RETRY_DELAY_MS * Math.pow(2, this.failureCount),
+    );
+    this.failureCount += 1;
+    this.scheduleSync(delayMs * (0.5 + Math.random() / 2));
   }
 
-  private syncLater(delay: number): void {
-    if (!this.ended) {
+  private scheduleSync(delayMs: number): void {
+    if (!this.isStopped) {
       this.timer ??= setTimeout(() => {
         this.timer = undefined;
         this.syncNow();
-      }, delay);
+      }, delayMs);
     }
   }
 
   private watchPulse(): void {
-    this.unwatch ??= this.server.watchPulse(
-      linkOf(this.replica).workshopId,
+    this.unwatchPulse ??= this.server.watchPulse(
+      requireLink(this.replica).workshopId,
       pulse => this.onPulse(pulse),
       () => {
         // A removed member's listener is refused; the next pull says so for certain.
-        this.unwatch = null;
+        this.unwatchPulse = null;
         this.retryWithBackoff();
       },
     );
   }
 
   private async onPulse({ rev, epoch }: Pulse): Promise<void> {
-    // The round under way often brings this very change, such as our own push.
-    await this.round;
-    const link = linkOf(this.replica);
+    // The active run often pulls this revision anyway, for example after its own push.
+    await this.activeRun;
+    const link = requireLink(this.replica);
     if (rev > link.rev || epoch > link.epoch) {
       this.syncNow();
     }
@@ -164,14 +170,14 @@ export class SyncLoop {
       return;
     }
     if (phase === 'offline' || this.replica.outbox.get(String(lastSeq))?.mergeKey) {
-      this.syncLater(AUTOSAVE_DELAY_MS);
+      this.scheduleSync(AUTOSAVE_DELAY_MS);
     } else {
       this.syncNow();
     }
   }
 
-  private report(status: SyncStatus): void {
-    if (!this.ended) {
+  private setStatus(status: SyncStatus): void {
+    if (!this.isStopped) {
       this.status.setState(status, true);
     }
   }

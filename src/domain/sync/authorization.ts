@@ -5,16 +5,16 @@ import type { Kind, Row } from '../records/kinds';
 import type { WorkshopInfo, WorkshopReader } from './database';
 import { PROTOCOL, SyncStop, type Pulse } from './protocol';
 
-export interface Admitted extends Member {
+export interface AuthorizedMember extends Member {
   plan: PlanId;
   pulse: Pulse;
 }
 
-export function planAt({ plan, planUntil }: WorkshopInfo, now: number): PlanId {
+export function getEffectivePlan({ plan, planUntil }: WorkshopInfo, now: number): PlanId {
   return planUntil === null || now < planUntil ? plan : 'lite';
 }
 
-export async function liveRow<K extends Kind>(
+export async function readLiveRow<K extends Kind>(
   reader: WorkshopReader,
   kind: K,
   id: string,
@@ -23,42 +23,42 @@ export async function liveRow<K extends Kind>(
   return row?.deleted ? undefined : (row as Row<K> | undefined);
 }
 
-export async function accessOfRole(reader: WorkshopReader, roleId: string): Promise<Access> {
+export async function readEffectiveAccess(reader: WorkshopReader, roleId: string): Promise<Access> {
   const builtIn = Object.entries(BUILT_IN_ROLES).find(([id]) => id === roleId);
   if (builtIn) {
     return builtIn[1];
   }
-  const role = await liveRow(reader, 'role', roleId);
+  const role = await readLiveRow(reader, 'role', roleId);
   return { sections: role?.sections ?? [], seeMoney: role?.seeMoney ?? false, owner: false };
 }
 
 /** An active member and their rights, whatever the plan. */
-export async function admitMember(
+export async function authorizeMember(
   reader: WorkshopReader,
   userId: string,
   now: number,
-): Promise<Admitted> {
+): Promise<AuthorizedMember> {
   const { pulse } = reader;
-  const [info, member] = await Promise.all([reader.info(), liveRow(reader, 'member', userId)]);
+  const [info, member] = await Promise.all([reader.info(), readLiveRow(reader, 'member', userId)]);
   if (!pulse || !info || member?.status !== 'active') {
     throw new SyncStop('notMember');
   }
-  const access = await accessOfRole(reader, member.roleId);
-  return { userId, access, plan: planAt(info, now), pulse };
+  const access = await readEffectiveAccess(reader, member.roleId);
+  return { userId, access, plan: getEffectivePlan(info, now), pulse };
 }
 
-export async function admitToSync(
+export async function authorizeSync(
   reader: WorkshopReader,
   userId: string,
   protocol: number,
   now: number,
-): Promise<Admitted> {
-  const admitted = await admitMember(reader, userId, now);
+): Promise<AuthorizedMember> {
+  const member = await authorizeMember(reader, userId, now);
   if (protocol < PROTOCOL) {
     throw new SyncStop('outdated');
   }
-  if (!canSync(admitted.plan, admitted.access)) {
-    throw new SyncStop('plan', admitted.plan);
+  if (!canSync(member.plan, member.access)) {
+    throw new SyncStop('plan', member.plan);
   }
-  return admitted;
+  return member;
 }
