@@ -10,6 +10,7 @@ import { LockGate } from '@/components/lock/LockGate';
 import { useServices } from '@/contexts/appContext';
 import { useAccess } from '@/hooks/useReplica';
 import { en } from '@/i18n/en';
+import { joinDetails } from '@/i18n/joinDetails';
 import { SchemeContext, useIsWide } from '@/theme';
 import { navigationTheme } from '@/theme/libraryThemes';
 import { TABS } from './destinations';
@@ -76,7 +77,7 @@ export function RootNavigator({ children }: PropsWithChildren) {
         linking={linking}
         onReady={() => setIsReady(true)}
         documentTitle={{
-          formatter: options => [options?.title, t('common:appName')].filter(Boolean).join(' · '),
+          formatter: options => joinDetails([options?.title, t('common:appName')]),
         }}
       >
         <Root.Navigator layout={renderRootLayout} screenOptions={{ header: renderHeader }}>

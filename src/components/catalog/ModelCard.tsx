@@ -2,13 +2,13 @@ import { Ellipsis, PackagePlus } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconButton, Stack, Text } from '@/components/common';
 import { FigureColumns } from '@/components/stock/FigureColumns';
-import { joinDetails } from '@/components/stock/joinDetails';
 import { listComponents, type Model } from '@/domain/catalog/jobs';
 import { estimatePieceCost } from '@/domain/catalog/production';
 import { getStock } from '@/domain/stock/getStock';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 
 interface Props {
   model: Model;

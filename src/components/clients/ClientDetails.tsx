@@ -6,6 +6,7 @@ import { showToast } from '@/contexts/overlays';
 import type { Row } from '@/domain/records/kinds';
 import { BILLING_FIELDS } from '@/domain/records/workshopFields';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 
 export function ClientDetails({ client, onEdit }: { client: Row<'client'>; onEdit(): void }) {
   const { t } = useTranslation('clients');
@@ -46,7 +47,7 @@ export function ClientDetails({ client, onEdit }: { client: Row<'client'>; onEdi
         <ListRow
           icon={ReceiptText}
           title={t('form.billing')}
-          subtitle={billingLines.length > 0 ? billingLines.join(' · ') : t('page.noBilling')}
+          subtitle={joinDetails(billingLines) || t('page.noBilling')}
           onPress={onEdit}
         />
       )}

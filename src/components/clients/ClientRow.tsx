@@ -1,5 +1,6 @@
 import { ListRow } from '@/components/common';
 import type { Row } from '@/domain/records/kinds';
+import { joinDetails } from '@/i18n/joinDetails';
 import { ClientAvatar } from './ClientAvatar';
 import { DiscountBadge } from './DiscountBadge';
 
@@ -7,7 +8,7 @@ export function ClientRow({ client, onPress }: { client: Row<'client'>; onPress(
   return (
     <ListRow
       title={client.name}
-      subtitle={[client.phone || client.email, client.category].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([client.phone || client.email, client.category])}
       start={<ClientAvatar name={client.name} />}
       end={<DiscountBadge pct={client.discountPct} />}
       onPress={onPress}

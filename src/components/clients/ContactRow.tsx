@@ -2,6 +2,7 @@ import { Square, SquareCheck } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, ListRow } from '@/components/common';
 import type { ImportCandidate } from '@/domain/clients/contacts';
+import { joinDetails } from '@/i18n/joinDetails';
 import { ClientAvatar } from './ClientAvatar';
 
 interface Props {
@@ -27,7 +28,7 @@ export function ContactRow({ candidate, selected, onToggle }: Props) {
         role="checkbox"
         aria-checked={selected}
         title={name}
-        subtitle={[phone, email].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([phone, email])}
         start={avatar}
         end={
           <Icon

@@ -4,6 +4,7 @@ import { ListRow, Text } from '@/components/common';
 import type { OrderResult } from '@/domain/finance/summary';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 import { formatLineName } from '@/i18n/orderText';
 import { useOpenRoutes } from '@/navigation/openRoutes';
 import { useFormatAmount } from './useFormatAmount';
@@ -22,7 +23,7 @@ export function OrderResultRow({ result }: { result: OrderResult }) {
   return (
     <ListRow
       title={t('orders.title', { number: order.number, name: lineNames })}
-      subtitle={[client?.name, format.date(order.statusAt)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([client?.name, format.date(order.statusAt)])}
       end={
         <Text variant="strong" tone={result.profit === null ? 'warning' : 'danger'}>
           {result.profit === null ? unknownReason : formatAmount(result.profit)}

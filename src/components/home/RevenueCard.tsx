@@ -6,6 +6,7 @@ import { getCalendarPeriod } from '@/domain/finance/period';
 import { calculateRevenue } from '@/domain/finance/revenue';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 
 export function RevenueCard({ now }: { now: number }) {
   const { t } = useTranslation(['home', 'finance']);
@@ -38,7 +39,7 @@ export function RevenueCard({ now }: { now: number }) {
           <Icon icon={ChevronRight} />
         </Stack>
         <Text variant="small" tone="quiet">
-          {details.join(' · ')}
+          {joinDetails(details)}
         </Text>
         {currentMonth.unpricedOrderCount > 0 && (
           <Text variant="small" tone="warning">

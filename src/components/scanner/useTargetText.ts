@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@/components/stock/joinDetails';
 import type { LabelTarget } from '@/domain/codes/labels';
 import { useRecord } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 
 /** Returns null if `target` is null, deleted or not readable by this member. */
 export function useTargetText(target: LabelTarget | null) {

@@ -6,9 +6,9 @@ import { getLotQtyLeft, getLotValueLeft, type Lot } from '@/domain/stock/queue';
 import { getBatchUnitCost } from '@/domain/stock/summary';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { space } from '@/theme';
 import { formatEstimate } from './formatEstimate';
-import { joinDetails } from './joinDetails';
 
 interface Props {
   lot: Lot;

@@ -7,10 +7,10 @@ import { isPurchase } from '@/domain/stock/receipts';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { formatEntryTitle } from './entryTitle';
 import { formatEstimate } from './formatEstimate';
 import { ItemIcon } from './ItemIcon';
-import { joinDetails } from './joinDetails';
 
 const TYPE_ICONS = {
   receipt: { icon: ArrowDownToLine, tone: 'good' },

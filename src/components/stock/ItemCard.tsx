@@ -6,11 +6,11 @@ import { summarizeItem } from '@/domain/stock/summary';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { space } from '@/theme';
 import { formatDaysLeft } from './formatDaysLeft';
 import { formatEstimate } from './formatEstimate';
 import { ItemIcon } from './ItemIcon';
-import { joinDetails } from './joinDetails';
 
 interface Props {
   item: Item;

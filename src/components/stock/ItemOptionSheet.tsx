@@ -4,8 +4,8 @@ import { getStock } from '@/domain/stock/getStock';
 import { listActiveItems } from '@/domain/stock/items';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 import { ItemIcon } from './ItemIcon';
-import { joinDetails } from './joinDetails';
 
 interface Props extends Omit<Choice<string>, 'options'> {
   title: string;

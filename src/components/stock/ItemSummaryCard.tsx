@@ -5,10 +5,10 @@ import { summarizeItem } from '@/domain/stock/summary';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { FigureColumns } from './FigureColumns';
 import { formatEstimate } from './formatEstimate';
 import { ItemIcon } from './ItemIcon';
-import { joinDetails } from './joinDetails';
 
 export function ItemSummaryCard({ item, now }: { item: Item; now: number }) {
   const { t } = useTranslation(['stock', 'common']);

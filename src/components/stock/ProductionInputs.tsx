@@ -5,8 +5,8 @@ import { getProductionRun } from '@/domain/stock/productionRuns';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { describeDemand } from './describeDemand';
-import { joinDetails } from './joinDetails';
 import { ResultBox } from './ResultBox';
 
 /** The parts of the derived cost of a "To stock" `receipt`. */

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Stack, Text } from '@/components/common';
 import type { ShoppingRow } from '@/domain/stock/shoppingList';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/i18n/joinDetails';
 import { formatDaysLeft } from './formatDaysLeft';
 import { formatEstimate } from './formatEstimate';
 import { ItemIcon } from './ItemIcon';
-import { joinDetails } from './joinDetails';
 import { formatSuggestedAmount } from './shoppingText';
 
 export function ShoppingCard({ row, onPress }: { row: ShoppingRow; onPress(): void }) {

@@ -1,7 +1,7 @@
 import type { ShoppingRow } from '@/domain/stock/shoppingList';
 import { i18next } from '@/i18n';
 import type { Format } from '@/i18n/format';
-import { joinDetails } from './joinDetails';
+import { joinDetails } from '@/i18n/joinDetails';
 
 export function formatSuggestedAmount(row: ShoppingRow, format: Format): string {
   const { unit } = row.item;

@@ -2,8 +2,8 @@ import { CircleAlert } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import type { RowError } from '@/domain/stockImport/parseSpools';
 import { errorText } from '@/i18n/errorText';
+import { joinDetails } from '@/i18n/joinDetails';
 import { Card, ListRow } from '../common';
-import { joinDetails } from '../stock/joinDetails';
 
 export function RowErrorCard({ rowError }: { rowError: RowError }) {
   const { t } = useTranslation('stockImport');

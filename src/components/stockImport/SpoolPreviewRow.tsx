@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { ImportedSpool } from '@/domain/stockImport/spoolRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { Card, ListRow, Stack, Swatch, Text } from '../common';
-import { joinDetails } from '../stock/joinDetails';
 
 export function SpoolPreviewRow({ spool }: { spool: ImportedSpool }) {
   const { t } = useTranslation('stockImport');

@@ -1,7 +1,7 @@
 import { exact, sum, type Decimal } from '../numbers/exact';
 import type { Row } from '../records/kinds';
 import type { Records } from '../records/records';
-import { isDeduction, type Entry } from './entry';
+import { isDeduction, listEntrySequence, type Entry } from './entry';
 import { calculateJobDemand, type Demand } from './jobDemand';
 import { isInFinishedGoods } from './productionRuns';
 import { compareEntries } from './replay';
@@ -25,16 +25,6 @@ export function getDeductionId(lineId: string, itemId: string, generation: numbe
   return `${lineId}~${itemId}~${generation}`;
 }
 
-function listGenerations(records: Records, lineId: string, itemId: string): Entry[] {
-  const entries: Entry[] = [];
-  let entry = records.get('entry', getDeductionId(lineId, itemId, 0));
-  while (entry) {
-    entries.push(entry);
-    entry = records.get('entry', getDeductionId(lineId, itemId, entries.length));
-  }
-  return entries;
-}
-
 export function listLiveDeductions(records: Records, orderId: string): Entry[] {
   return records
     .where('entry', 'orderId', orderId)
@@ -49,7 +39,9 @@ function listPendingLineDeductions(records: Records, line: OrderLine): PendingDe
       const deductedQuantities = liveDeductions
         .filter(entry => entry.lineId === line.id && entry.itemId === itemId)
         .map(entry => entry.plannedQty ?? entry.qty);
-      const generations = listGenerations(records, line.id, itemId);
+      const generations = listEntrySequence(records, index =>
+        getDeductionId(line.id, itemId, index),
+      );
       const latest = generations.at(-1);
       return {
         entryId: getDeductionId(line.id, itemId, generations.length),

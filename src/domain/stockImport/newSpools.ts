@@ -1,6 +1,6 @@
 import { exact } from '../numbers/exact';
 import type { Records } from '../records/records';
-import type { Entry } from '../stock/entry';
+import { listEntrySequence, type Entry } from '../stock/entry';
 import { getPurchaseKey } from './importIds';
 import { getReceiptAmounts, type ImportedSpool } from './spoolRow';
 
@@ -21,14 +21,12 @@ function groupByPurchaseKey(spools: readonly ImportedSpool[]): Map<string, Impor
   return groups;
 }
 
+function getReceiptId(purchaseKey: string, index: number): string {
+  return `${purchaseKey}~${index}`;
+}
+
 function listImportedReceipts(records: Records, purchaseKey: string): Entry[] {
-  const receipts: Entry[] = [];
-  let receipt = records.get('entry', `${purchaseKey}~0`);
-  while (receipt) {
-    receipts.push(receipt);
-    receipt = records.get('entry', `${purchaseKey}~${receipts.length}`);
-  }
-  return receipts;
+  return listEntrySequence(records, index => getReceiptId(purchaseKey, index));
 }
 
 /** A stored receipt without `packCount` is keyed as one spool of its row's total weight. */
@@ -88,7 +86,7 @@ export function findNewSpools(records: Records, spools: readonly ImportedSpool[]
   const newSpools = [...groupByPurchaseKey(spools)].flatMap(([purchaseKey, group]) => {
     const receipts = listImportedReceipts(records, purchaseKey);
     return excludeImported(group, [...receipts, ...listUncountedReceipts(records, group)]).map(
-      (spool, index) => ({ id: `${purchaseKey}~${receipts.length + index}`, spool }),
+      (spool, index) => ({ id: getReceiptId(purchaseKey, receipts.length + index), spool }),
     );
   });
   return newSpools.sort((left, right) => left.spool.rowNumber - right.spool.rowNumber);

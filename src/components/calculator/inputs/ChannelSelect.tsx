@@ -5,9 +5,9 @@ import { buildChannelPatch } from '@/domain/pricing/edits';
 import { byName } from '@/domain/search';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useCalculator } from '../calculatorContext';
 import { describeFees } from '../feeText';
-import { joinSummary } from '../joinSummary';
 import { ChannelSheet } from '../settings/ChannelSheet';
 
 export function ChannelSelect() {
@@ -19,7 +19,7 @@ export function ChannelSelect() {
   const channelOptions = channels.map(({ id, name, fees }) => ({
     value: id,
     label: name,
-    hint: joinSummary(describeFees(fees, format), t('fees.noFees')),
+    hint: joinDetails(describeFees(fees, format)) || t('fees.noFees'),
   }));
 
   function selectChannel(channelId: string | null) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ClientField } from '@/components/clients/ClientField';
 import { buildClientPatch } from '@/domain/pricing/edits';
 import { useRecord } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useCalculator } from '../calculatorContext';
-import { joinSummary } from '../joinSummary';
 import { CalculatorFold } from './CalculatorFold';
 import { JobNameField } from './JobNameField';
 import { useFieldValidity } from './useFieldValidity';
@@ -23,7 +23,7 @@ export function ClientFold() {
     <CalculatorFold
       icon={User}
       title={t('client.title')}
-      summary={joinSummary([client?.name, calculation.name.trim()], t('none'))}
+      summary={joinDetails([client?.name, calculation.name.trim()]) || t('none')}
     >
       <ClientField value={calculation.clientId} onChange={selectClient} {...validityProps} />
       <JobNameField />

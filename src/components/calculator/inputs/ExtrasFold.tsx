@@ -4,8 +4,8 @@ import { Stack } from '@/components/common';
 import { DEFAULT_PER } from '@/domain/pricing/defaults';
 import { buildBlankExtraPatch } from '@/domain/pricing/edits';
 import { EXTRA_KINDS } from '@/domain/records/calculationFields';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useCalculator } from '../calculatorContext';
-import { joinSummary } from '../joinSummary';
 import { AddLineButton } from './AddLineButton';
 import { CalculatorFold } from './CalculatorFold';
 import { ExtraLineFields } from './ExtraLineFields';
@@ -25,7 +25,7 @@ export function ExtrasFold() {
     <CalculatorFold
       icon={Package}
       title={t('extras.title')}
-      summary={joinSummary(summaryParts, t('none'))}
+      summary={joinDetails(summaryParts) || t('none')}
     >
       {extras.map(({ key }) => (
         <ExtraLineFields key={key} lineKey={key} />

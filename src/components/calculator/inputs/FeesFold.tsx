@@ -6,9 +6,9 @@ import { RULES } from '@/domain/numbers/rules';
 import { calculateFixedFees } from '@/domain/pricing/price';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecord } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useCalculator } from '../calculatorContext';
 import { FIXED_FEES, PERCENT_FEES } from '../feeText';
-import { joinSummary } from '../joinSummary';
 import { CalculatorFold } from './CalculatorFold';
 import { ChannelSelect } from './ChannelSelect';
 import { DraftTaxField } from './DraftTaxField';
@@ -45,7 +45,7 @@ export function FeesFold() {
     <CalculatorFold
       icon={Percent}
       title={t('fees.title')}
-      summary={joinSummary(summaryParts, t('none'))}
+      summary={joinDetails(summaryParts) || t('none')}
       heldOpen={isNothingKept}
     >
       <ChannelSelect />

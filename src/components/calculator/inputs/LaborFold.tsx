@@ -2,8 +2,8 @@ import { Hand } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { LABOR_KINDS } from '@/domain/records/calculationFields';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useCalculator } from '../calculatorContext';
-import { joinSummary } from '../joinSummary';
 import { CalculatorFold } from './CalculatorFold';
 import { LaborLineFields } from './LaborLineFields';
 
@@ -18,7 +18,7 @@ export function LaborFold() {
     <CalculatorFold
       icon={Hand}
       title={t('labor.title')}
-      summary={joinSummary(summaryParts, t('none'))}
+      summary={joinDetails(summaryParts) || t('none')}
     >
       {LABOR_KINDS.map(kind => (
         <LaborLineFields key={kind} kind={kind} />

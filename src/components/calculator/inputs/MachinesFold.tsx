@@ -4,8 +4,8 @@ import { Stack } from '@/components/common';
 import { buildFieldPatch } from '@/domain/pricing/edits';
 import { keyedEntries } from '@/domain/records/keyedEntries';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useCalculator } from '../calculatorContext';
-import { joinSummary } from '../joinSummary';
 import { AddLineButton } from './AddLineButton';
 import { CalculatorFold } from './CalculatorFold';
 import { MachineLineFields } from './MachineLineFields';
@@ -27,7 +27,7 @@ export function MachinesFold() {
     <CalculatorFold
       icon={Fan}
       title={t('machines.title')}
-      summary={joinSummary(summaryParts, t('none'))}
+      summary={joinDetails(summaryParts) || t('none')}
     >
       {lines.map(([lineKey], lineIndex) => (
         <MachineLineFields key={lineKey} lineKey={lineKey} lineIndex={lineIndex} />

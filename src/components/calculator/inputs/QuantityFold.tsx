@@ -5,8 +5,8 @@ import { Toggle } from '@/components/form';
 import { RULES } from '@/domain/numbers/rules';
 import { countPlates } from '@/domain/pricing/jobSize';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useCalculator } from '../calculatorContext';
-import { joinSummary } from '../joinSummary';
 import { CalculatorFold } from './CalculatorFold';
 import { DraftNumberField } from './DraftNumberField';
 
@@ -17,7 +17,7 @@ export function QuantityFold() {
   const format = useFormat();
   const { editor, calculation } = useCalculator();
   const plateCount = countPlates(calculation);
-  const summary = joinSummary([
+  const summary = joinDetails([
     format.quantity(calculation.quantity, 'pcs'),
     t(calculation.fullPlates ? 'quantity.fullPlateCount' : 'quantity.plateCount', {
       count: plateCount,

@@ -7,8 +7,8 @@ import type { CalculationEntry } from '@/domain/pricing/search';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
+import { joinDetails } from '@/i18n/joinDetails';
 import { space } from '@/theme';
-import { joinSummary } from '../joinSummary';
 
 interface Props {
   entry: CalculationEntry;
@@ -23,7 +23,7 @@ export function CalculationCard({ entry, title, onOpen, onOpenMenu }: Props) {
   const { seeMoney } = useAccess();
   const { row, relatedNames, editedAt } = entry;
   const quote = useRecords(records => buildQuote(records, row, seeMoney), [row, seeMoney]);
-  const sizeAndDate = joinSummary([format.quantity(row.quantity, 'pcs'), format.date(editedAt)]);
+  const sizeAndDate = joinDetails([format.quantity(row.quantity, 'pcs'), format.date(editedAt)]);
 
   function renderPrice() {
     if (!quote.price) {
@@ -47,7 +47,7 @@ export function CalculationCard({ entry, title, onOpen, onOpenMenu }: Props) {
         <Stack grow style={styles.row}>
           <ListRow
             title={title}
-            subtitle={`${sizeAndDate}\n${joinSummary(relatedNames)}`.trim()}
+            subtitle={`${sizeAndDate}\n${joinDetails(relatedNames)}`.trim()}
             end={renderPrice()}
             onPress={onOpen}
           />

@@ -6,9 +6,9 @@ import { exact, type Exact } from '@/domain/numbers/exact';
 import type { Price } from '@/domain/pricing/price';
 import { calculateWhatIfPrice, calculateWhatIfRange } from '@/domain/pricing/whatIf';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/i18n/joinDetails';
 import { usePalette } from '@/theme';
 import { useCalculator } from '../calculatorContext';
-import { joinSummary } from '../joinSummary';
 import { formatProfit, getProfitTone } from './profitText';
 import { WhatIfSlider } from './WhatIfSlider';
 
@@ -54,7 +54,7 @@ export function WhatIfCard({ price, cost }: { price: Price; cost: Exact }) {
             </Text>
           </Stack>
           <Text variant="small" tone="quiet">
-            {joinSummary([describeChange(), describeUnitPrice(preview), t('whatIf.previewOnly')])}
+            {joinDetails([describeChange(), describeUnitPrice(preview), t('whatIf.previewOnly')])}
           </Text>
         </View>
         <WhatIfSlider
@@ -67,7 +67,7 @@ export function WhatIfCard({ price, cost }: { price: Price; cost: Exact }) {
           <Stack row gap="sm">
             <View style={[styles.legendMarker, { backgroundColor: markerColor }]} />
             <Text variant="small" tone="quiet" testID="break-even" grow>
-              {joinSummary([
+              {joinDetails([
                 t('whatIf.breakEven', { price: format.money(range.breakEvenPrice.total) }),
                 describeUnitPrice(range.breakEvenPrice),
               ])}

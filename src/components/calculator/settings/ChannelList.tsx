@@ -5,8 +5,8 @@ import { ListRow, RowGroup, Section } from '@/components/common';
 import { byName } from '@/domain/search';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
+import { joinDetails } from '@/i18n/joinDetails';
 import { describeFees } from '../feeText';
-import { joinSummary } from '../joinSummary';
 import { ChannelSheet, type EditedChannel } from './ChannelSheet';
 
 export function ChannelList() {
@@ -23,7 +23,7 @@ export function ChannelList() {
             key={channel.id}
             icon={Store}
             title={channel.name}
-            subtitle={joinSummary(describeFees(channel.fees, format), t('fees.noFees'))}
+            subtitle={joinDetails(describeFees(channel.fees, format)) || t('fees.noFees')}
             onPress={() => setEditedChannel(channel)}
           />
         ))}

@@ -8,6 +8,7 @@ import type { Job, QuotedPrice } from '@/domain/records/calculationFields';
 import { useFormat } from '@/hooks/useFormat';
 import { useAccess } from '@/hooks/useReplica';
 import type { Format } from '@/i18n/format';
+import { joinDetails } from '@/i18n/joinDetails';
 import { formatLineTitle } from '@/i18n/orderText';
 
 interface Props {
@@ -27,7 +28,7 @@ function formatJobSummary(job: Job, format: Format): string {
   const machines = job.machines.map(
     ({ name, seconds }) => `${name} ${format.duration(runsOf(job).times(seconds))}`,
   );
-  return [...materials, ...machines].join(' · ');
+  return joinDetails([...materials, ...machines]);
 }
 
 export function LineRow({ line, isMovedToStock, action, onPress }: Props) {
