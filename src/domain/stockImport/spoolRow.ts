@@ -63,12 +63,17 @@ function parsePartialQty(cell: Cell, reader: RowReader, size: SpoolSize): Exact 
   if (amount.unit?.measure === 'percent') {
     return totalQty.times(percent(amount.value)).round(QTY_PLACES);
   }
+  const isUnitStated = amount.unit !== null || parseSpoolmanIds(reader) !== null;
   if (!amount.unit && size.amount.unit) {
     // Beside "1 kg", 0.64 is in kilograms and 640 is in grams.
     const fitsSizeUnit = amount.value.compare(size.amount.value.times(size.spoolCount)) <= 0;
     amount.unit = fitsSizeUnit ? size.amount.unit : { ...size.amount.unit, factor: 1 };
   }
   const qty = convertToItemUnit(amount, size.item);
+  // Beside 1000, 0.64 may be kilograms or a fraction of the spool.
+  if (!isUnitStated && qty.isPositive() && qty.compare(1) <= 0) {
+    throw new Refusal('stockImport:rowErrors.ambiguousUnit', { ...cell });
+  }
   if (size.spoolCount.compare(1) > 0 && qty.isPositive() && qty.compare(size.qtyPerSpool) <= 0) {
     throw new Refusal('stockImport:rowErrors.ambiguousTotal', { ...cell });
   }

@@ -123,6 +123,20 @@ test.each(['Remaining (m)', 'Used [oz]'])(
   },
 );
 
+test.each([
+  ['Remaining', '0.64'],
+  ['Remaining', '1'],
+  ['Used', '0.25'],
+])('%s of %s with no unit beside 750 is ambiguous', async (header, text) => {
+  const { rowErrors } = await parseImportText(`Name,Weight,${header}\nJet,750,${text}`);
+  expect(rowErrors[0].error.textKey).toBe('stockImport:rowErrors.ambiguousUnit');
+});
+
+test('a remainder under one gram is accepted if its heading states the unit', async () => {
+  const spools = await listSpools(`${HEADER}\nJet,1000,20,0.64,`);
+  expect(spools[0].remaining).toBe(0.64);
+});
+
 test.each(['', 'n/a', '-'])('the price %j is unknown, not zero', async price => {
   const spools = await listSpools(`${HEADER}\nJet,1000,${price},,`);
   expect(spools[0].price).toBeNull();
