@@ -2,6 +2,7 @@ import { KeyRound, Mail, MessageSquare } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/contexts/appContext';
+import { showToast } from '@/contexts/overlays';
 import {
   FINISH_PASSKEY_SIGN_IN,
   SIGN_IN_WITH_CODE,
@@ -10,6 +11,7 @@ import {
 } from '@/domain/server/signInCallables';
 import type { CodeChannel } from '@/domain/signIn/address';
 import { useCloud } from '@/hooks/useAccount';
+import { errorText } from '@/i18n/errorText';
 import { Banner, Button, Stack, Text } from '../common';
 import { CodeSheet } from './CodeSheet';
 import { useSignInMethods } from './useSignInMethods';
@@ -36,7 +38,11 @@ export function AlternativeSignInMethods() {
 
   async function signInWithCode(submission: CodeSubmission) {
     const { customToken } = await cloud.call(SIGN_IN_WITH_CODE, submission);
-    await cloud.signInWithCustomToken(customToken);
+    // Signing in closes an enclosing sheet, and iOS freezes if two nested sheets close together.
+    setCodeChannel(null);
+    await cloud
+      .signInWithCustomToken(customToken)
+      .catch(error => showToast({ tone: 'danger', message: errorText(error) }));
   }
 
   async function signInWithPasskey() {
