@@ -31,6 +31,8 @@ export interface ReplicaState {
   lastStamp: Stamp | null;
   /** The last plan that the server gave. */
   plan: PlanId;
+  /** The end of the paid period. Set only on the workshop that belongs to no account. */
+  planUntil?: number | null;
   link: SyncLink | null;
 }
 

@@ -11,7 +11,8 @@ import { getActiveSlot } from './account/slots';
 function replaceRecords(workshops: Workshops, rows: NewWorkshop['rows']): Promise<void> {
   const { activeId, replica } = workshops.current.getState();
   const account = getActiveSlot(workshops)?.account ?? null;
-  return workshops.add({ account, rows, state: { plan: replica.state.plan } }, activeId);
+  const { plan, planUntil } = replica.state;
+  return workshops.add({ account, rows, state: { plan, planUntil } }, activeId);
 }
 
 /** A synced workshop only gains missing records, so teammates' edits are never rolled back. */

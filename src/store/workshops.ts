@@ -26,7 +26,7 @@ export type SlotIndex = Pick<z.infer<typeof indexSchema>, 'activeId' | 'slots'>;
 export interface NewWorkshop {
   account: Slot['account'];
   rows: readonly { kind: Kind; row: AnyRow }[];
-  state?: Partial<Pick<ReplicaState, 'plan' | 'link'>>;
+  state?: Partial<Pick<ReplicaState, 'plan' | 'planUntil' | 'link'>>;
 }
 
 const INDEX_KEY = 'workshops';

@@ -19,7 +19,7 @@ async function listMemberships({ database }, userId) {
       workshopName: '',
       access,
       plan,
-      planUntil: null,
+      planUntil: database.info.planUntil,
       canSync: canSync(plan, access),
     },
   ];

@@ -10,7 +10,10 @@ export interface AuthorizedMember extends Member {
   pulse: Pulse;
 }
 
-export function getEffectivePlan({ plan, planUntil }: WorkshopInfo, now: number): PlanId {
+export function getEffectivePlan(
+  { plan, planUntil }: Pick<WorkshopInfo, 'plan' | 'planUntil'>,
+  now: number,
+): PlanId {
   return planUntil === null || now < planUntil ? plan : 'lite';
 }
 

@@ -7,6 +7,7 @@ import { accountCachePreference, type AccountCache } from './accountCache';
 import type { AccountServer, AccountUser } from './accountServer';
 import { applyMemberships } from './applyMemberships';
 import { joinWorkshop, type AccountContext } from './joinWorkshop';
+import { expireLocalPlan } from './localPlan';
 import { closeForeignWorkshop, getActiveSlot, listUserSlots, openSlot } from './slots';
 import { eraseAllWorkshops, eraseSyncedWorkshops } from './storedWorkshops';
 import { SyncController } from './syncController';
@@ -44,7 +45,7 @@ export class AccountManager {
     const unwatchUser = this.server?.watchUser(user => this.handleUser(user).catch(ignoreError));
     const unwatchWorkshop = this.store.workshops.current.subscribe(() => this.updateSync());
     this.updateSync();
-    this.refreshUnlessSyncing();
+    this.checkPlanAndAccess();
     return () => {
       unwatchUser?.();
       unwatchWorkshop();
@@ -56,7 +57,7 @@ export class AccountManager {
   /** Call after a reconnect or a return to the foreground. */
   resume(): void {
     this.sync.wake();
-    this.refreshUnlessSyncing();
+    this.checkPlanAndAccess();
   }
 
   /** Fetches the memberships and applies them: plan, first upload or download, revoked access. */
@@ -165,8 +166,12 @@ export class AccountManager {
     });
   }
 
-  /** If the open workshop is the user's only one here, its pull already reports plan and access. */
-  private refreshUnlessSyncing(): void {
+  private checkPlanAndAccess(): void {
+    if (!this.getUserId()) {
+      expireLocalPlan(this.store.workshops.replica).catch(ignoreError);
+      return;
+    }
+    // If the open workshop is the user's only one here, its pull already reports both.
     if (!this.sync.isRunning() || this.listSlots().length > 1) {
       this.refresh().catch(ignoreError);
     }

@@ -1,11 +1,11 @@
 import { settingsOf } from '@/domain/records/settings';
 import type { Membership } from '@/domain/server/syncCallables';
-import { putState } from '../replicaState';
 import { waitingEntries } from '../sync/send';
 import type { Slot } from '../workshops';
 import type { AccountNotice } from './accountCache';
 import { joinWorkshop, linkForUpload, type AccountContext } from './joinWorkshop';
-import { eraseSlot, findLocalSlot, getActiveSlot, listUserSlots, loadReplica } from './slots';
+import { updateLocalPlan } from './localPlan';
+import { eraseSlot, getActiveSlot, listUserSlots, loadReplica } from './slots';
 
 export function findMembership(memberships: readonly Membership[], slot: Slot | undefined) {
   return memberships.find(({ workshopId }) => workshopId === slot?.account?.workshopId);
@@ -27,20 +27,6 @@ async function eraseRevokedWorkshops(
   }
 }
 
-/** A synced workshop receives its plan with each pull; the local one takes the account's own plan. */
-async function updateLocalPlan(
-  { workshops }: AccountContext,
-  memberships: readonly Membership[],
-): Promise<void> {
-  const localSlot = findLocalSlot(workshops);
-  if (!localSlot) {
-    return;
-  }
-  const plan = memberships.find(({ access }) => access.owner)?.plan ?? 'lite';
-  const replica = await loadReplica(workshops, localSlot);
-  await replica.transact(state => (state.plan === plan ? [] : [putState({ ...state, plan })]));
-}
-
 /** Selects the user's own workshop once it can sync, or any other if the device has none of theirs. */
 function selectWorkshopToJoin(memberships: readonly Membership[], userSlots: readonly Slot[]) {
   const storedIds = userSlots.map(slot => slot.account?.workshopId);
@@ -59,7 +45,7 @@ export async function applyMemberships(
 ): Promise<void> {
   const { workshops, userId } = context;
   await eraseRevokedWorkshops(context, memberships, onNotice);
-  await updateLocalPlan(context, memberships);
+  await updateLocalPlan(workshops, memberships);
 
   // Completes a claim that was interrupted between assigning the slot and linking it.
   const activeMembership = findMembership(memberships, getActiveSlot(workshops));

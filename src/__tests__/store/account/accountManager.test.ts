@@ -269,3 +269,34 @@ describe('signing out and removing data', () => {
     expect(app.listClientIds()).toEqual(['localClient']);
   });
 });
+
+describe('a Pro plan that is paid for one more day', () => {
+  const DAY_MS = 86_400_000;
+
+  async function getPlanAfterRestart(delayMs) {
+    jest.setSystemTime(Date.now() + delayMs);
+    const restartedApp = await app.restart();
+    return restartedApp.workshops.replica.state.plan;
+  }
+
+  beforeEach(async () => {
+    workshop.database.info = { ...workshop.database.info, planUntil: Date.now() + DAY_MS };
+    await setPlan('pro');
+    await app.signIn('owner');
+  });
+
+  test('lasts until then after sign-out', async () => {
+    await app.manager.signOut();
+    expect(await getPlanAfterRestart(DAY_MS / 2)).toBe('pro');
+  });
+
+  test('ends then after sign-out', async () => {
+    await app.manager.signOut();
+    expect(await getPlanAfterRestart(2 * DAY_MS)).toBe('lite');
+  });
+
+  test('is kept while signed in and offline, because it may have been renewed', async () => {
+    server.isOnline = false;
+    expect(await getPlanAfterRestart(2 * DAY_MS)).toBe('pro');
+  });
+});
