@@ -29,6 +29,8 @@ interface QuoteState {
 
 export const EditorContext = createContext<EditorState | null>(null);
 export const QuoteContext = createContext<QuoteState | null>(null);
+/** A context of its own, because a change of `QuoteContext` renders consumers under any provider. */
+export const DeferredQuoteContext = createContext<QuoteState | null>(null);
 
 /** The id of the enclosing folded section, if any. */
 export const FoldIdContext = createContext<string | null>(null);
@@ -55,4 +57,9 @@ export function useDraftValue<Value>(selectValue: (calculation: Calculation) => 
 /** Renders the caller on every edit. */
 export function useCalculator(): EditorState & QuoteState {
   return { ...useEditorState(), ...useRequiredContext(QuoteContext) };
+}
+
+/** Like `useCalculator`, for the children of a `DeferredQuoteProvider`. */
+export function useDeferredCalculator(): EditorState & QuoteState {
+  return { ...useEditorState(), ...useRequiredContext(DeferredQuoteContext) };
 }

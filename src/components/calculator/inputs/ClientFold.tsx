@@ -4,15 +4,17 @@ import { ClientField } from '@/components/clients/ClientField';
 import { buildClientPatch } from '@/domain/pricing/edits';
 import { useRecord } from '@/hooks/useRecords';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useCalculator } from '../calculatorContext';
+import { useDraftValue, useEditorState } from '../calculatorContext';
 import { CalculatorFold } from './CalculatorFold';
 import { JobNameField } from './JobNameField';
 import { useFieldValidity } from './useFieldValidity';
 
 export function ClientFold() {
   const { t } = useTranslation(['calculator', 'clients']);
-  const { editor, calculation } = useCalculator();
-  const client = useRecord('client', calculation.clientId);
+  const { editor } = useEditorState();
+  const selectedClientId = useDraftValue(calculation => calculation.clientId);
+  const jobName = useDraftValue(calculation => calculation.name);
+  const client = useRecord('client', selectedClientId);
   const validityProps = useFieldValidity(t('clients:client'), { hidesPrice: false });
 
   function selectClient(clientId: string | null) {
@@ -23,9 +25,9 @@ export function ClientFold() {
     <CalculatorFold
       icon={User}
       title={t('client.title')}
-      summary={joinDetails([client?.name, calculation.name.trim()]) || t('none')}
+      summary={joinDetails([client?.name, jobName.trim()]) || t('none')}
     >
-      <ClientField value={calculation.clientId} onChange={selectClient} {...validityProps} />
+      <ClientField value={selectedClientId} onChange={selectClient} {...validityProps} />
       <JobNameField />
     </CalculatorFold>
   );

@@ -6,7 +6,7 @@ import { RULES } from '@/domain/numbers/rules';
 import { countPlates } from '@/domain/pricing/jobSize';
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useCalculator } from '../calculatorContext';
+import { useDraftValue, useEditorState } from '../calculatorContext';
 import { CalculatorFold } from './CalculatorFold';
 import { DraftNumberField } from './DraftNumberField';
 
@@ -15,11 +15,16 @@ const COUNT_FIELDS = ['quantity', 'piecesPerPlate'] as const;
 export function QuantityFold() {
   const { t } = useTranslation('calculator');
   const format = useFormat();
-  const { editor, calculation } = useCalculator();
-  const plateCount = countPlates(calculation);
+  const { editor } = useEditorState();
+  const jobSize = useDraftValue(({ quantity, piecesPerPlate, fullPlates }) => ({
+    quantity,
+    piecesPerPlate,
+    fullPlates,
+  }));
+  const plateCount = countPlates(jobSize);
   const summary = joinDetails([
-    format.quantity(calculation.quantity, 'pcs'),
-    t(calculation.fullPlates ? 'quantity.fullPlateCount' : 'quantity.plateCount', {
+    format.quantity(jobSize.quantity, 'pcs'),
+    t(jobSize.fullPlates ? 'quantity.fullPlateCount' : 'quantity.plateCount', {
       count: plateCount,
       value: format.number(plateCount),
     }),
@@ -34,7 +39,7 @@ export function QuantityFold() {
             rule={RULES.count}
             label={t(`quantity.${name}`)}
             placeholder="1"
-            value={String(calculation[name])}
+            value={String(jobSize[name])}
             onChange={count => editor.setField(name, Number(count ?? 1))}
           />
         ))}
@@ -42,7 +47,7 @@ export function QuantityFold() {
       <Toggle
         label={t('quantity.fullPlates')}
         hint={t('quantity.fullPlatesHint')}
-        value={calculation.fullPlates}
+        value={jobSize.fullPlates}
         onChange={fullPlates => editor.applyPatch({ fullPlates })}
       />
     </CalculatorFold>

@@ -4,7 +4,7 @@ import { Card, Section } from '@/components/common';
 import { listIncompleteLines } from '@/domain/pricing/quote';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
-import { useCalculator } from '../calculatorContext';
+import { useDeferredCalculator } from '../calculatorContext';
 import { BreakdownBar } from './BreakdownBar';
 import { buildCostLines, buildSaleLines, type BreakdownLine } from './breakdownLines';
 import { BreakdownRow } from './BreakdownRow';
@@ -15,7 +15,7 @@ const renderRow = (line: BreakdownLine) => <BreakdownRow key={line.name} line={l
 export function BreakdownCard() {
   const { t } = useTranslation('calculator');
   const format = useFormat();
-  const { quote } = useCalculator();
+  const { quote } = useDeferredCalculator();
   const { cost, price } = quote;
   const costLines = buildCostLines(quote, format);
   const saleLines = price ? buildSaleLines(price, quote, format) : [];

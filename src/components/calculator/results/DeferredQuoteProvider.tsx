@@ -1,8 +1,8 @@
 import { useContext, useDeferredValue, type PropsWithChildren } from 'react';
-import { QuoteContext } from '../calculatorContext';
+import { DeferredQuoteContext, QuoteContext } from '../calculatorContext';
 
 /** Updates `children` in a background render, after the typed text and the price are shown. */
 export function DeferredQuoteProvider({ children }: PropsWithChildren) {
   const deferredState = useDeferredValue(useContext(QuoteContext));
-  return <QuoteContext value={deferredState}>{children}</QuoteContext>;
+  return <DeferredQuoteContext value={deferredState}>{children}</DeferredQuoteContext>;
 }

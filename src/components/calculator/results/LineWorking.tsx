@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import { Stack, Text } from '@/components/common';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, space, usePalette } from '@/theme';
-import { useCalculator } from '../calculatorContext';
+import { useDeferredCalculator } from '../calculatorContext';
 import { formatGapTitle } from '../gaps/gapText';
 import type { BreakdownLine } from './breakdownLines';
 
 export function LineWorking({ line }: { line: BreakdownLine }) {
   const format = useFormat();
   const { raised } = usePalette();
-  const { calculation } = useCalculator();
+  const { calculation } = useDeferredCalculator();
   return (
     <Stack gap="sm" style={[styles.box, { backgroundColor: raised }]}>
       {line.workingRows.map(({ title, formula, amount }, index) => (

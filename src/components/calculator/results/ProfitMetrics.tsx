@@ -8,12 +8,12 @@ import {
 } from '@/domain/pricing/metrics';
 import type { Price } from '@/domain/pricing/price';
 import { useFormat } from '@/hooks/useFormat';
-import { useCalculator } from '../calculatorContext';
+import { useDeferredCalculator } from '../calculatorContext';
 
 export function ProfitMetrics({ price }: { price: Price }) {
   const { t } = useTranslation('calculator');
   const format = useFormat();
-  const { calculation, quote } = useCalculator();
+  const { calculation, quote } = useDeferredCalculator();
   const printSeconds = calculatePrintSeconds(calculation, calculation.seconds);
   const metrics = [
     { name: 'margin', value: format.percent(calculateMarginPct(price, quote.input.tax.kind)) },

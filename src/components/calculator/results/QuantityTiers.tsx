@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section, Stack, Text } from '@/components/common';
 import { calculateQuantityTiers } from '@/domain/pricing/metrics';
 import { useFormat } from '@/hooks/useFormat';
-import { useCalculator } from '../calculatorContext';
+import { useDeferredCalculator } from '../calculatorContext';
 import { formatProfit } from './profitText';
 
 export function QuantityTiers() {
   const { t } = useTranslation('calculator');
   const format = useFormat();
-  const { input } = useCalculator().quote;
+  const { input } = useDeferredCalculator().quote;
   const tiers = calculateQuantityTiers(input);
   const firstEstimatedTier = tiers.find(tier => tier.isEstimated);
 

@@ -2,7 +2,7 @@ import { Receipt } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common';
 import { isEmptyJob } from '@/domain/pricing/quote';
-import { useCalculator } from '../calculatorContext';
+import { useDeferredCalculator } from '../calculatorContext';
 import { BreakdownCard } from './BreakdownCard';
 import { JobNeedsCard } from './JobNeedsCard';
 import { ProfitMetrics } from './ProfitMetrics';
@@ -11,7 +11,7 @@ import { WhatIfCard } from './WhatIfCard';
 
 export function QuoteDetails() {
   const { t } = useTranslation('calculator');
-  const { quote, canSeeMoney } = useCalculator();
+  const { quote, canSeeMoney } = useDeferredCalculator();
   const { job, cost, price } = quote;
 
   if (isEmptyJob(job) && !price) {

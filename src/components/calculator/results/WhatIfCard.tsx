@@ -8,7 +8,7 @@ import { calculateWhatIfPrice, calculateWhatIfRange } from '@/domain/pricing/wha
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/i18n/joinDetails';
 import { usePalette } from '@/theme';
-import { useCalculator } from '../calculatorContext';
+import { useDeferredCalculator } from '../calculatorContext';
 import { formatProfit, getProfitTone } from './profitText';
 import { WhatIfSlider } from './WhatIfSlider';
 
@@ -17,7 +17,7 @@ export function WhatIfCard({ price, cost }: { price: Price; cost: Exact }) {
   const { t } = useTranslation('calculator');
   const format = useFormat();
   const markerColor = usePalette().tones.danger.ink;
-  const { input } = useCalculator().quote;
+  const { input } = useDeferredCalculator().quote;
   const [selection, setSelection] = useState<{ pricePct: number; baseKey: string } | null>(null);
 
   const range = calculateWhatIfRange(price.listUnitPrice, cost, input);
