@@ -1,4 +1,4 @@
-import { calculateLineSale, calculateOrderSale, calculateSaleProfit } from '../finance/sale';
+import { calculateLineSale, calculateSaleProfit } from '../finance/sale';
 import { calculatePercentage, exact, ONE, ZERO, type Exact, type Numeric } from '../numbers/exact';
 import { calculateElapsedSeconds } from '../orders/printJobs';
 import { runsOf } from '../pricing/jobSize';
@@ -28,7 +28,7 @@ function calculateLineProfit(records: Records, line: Row<'orderLine'>): Exact | 
   if (!order || !line.price) {
     return null;
   }
-  const lineSale = calculateLineSale(records, calculateOrderSale(records, order), line.price);
+  const lineSale = calculateLineSale(records, order, line.price);
   return calculateSaleProfit(lineSale, calculateActualCost(records, line));
 }
 

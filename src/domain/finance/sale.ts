@@ -70,13 +70,15 @@ export function calculateOrderSale(records: Records, order: Row<'order'>): Order
   return { order, lines, hasUnpricedLine, ...calculateSale(prices, refunds, moneyPlaces(records)) };
 }
 
-/** The line with `price` bears the refunds of `orderSale` in proportion to its total. */
-export function calculateLineSale(records: Records, orderSale: Sale, price: QuotedPrice): Sale {
+/** The line with `price` bears the refunds of `order` in proportion to its total. */
+export function calculateLineSale(records: Records, order: Row<'order'>, price: QuotedPrice): Sale {
   const decimalPlaces = moneyPlaces(records);
-  const refunds = orderSale.refunds.isZero()
-    ? ZERO
-    : orderSale.refunds.times(price.total).over(orderSale.total).round(decimalPlaces);
-  return calculateSale([price], refunds, decimalPlaces);
+  if (calculateCreditedRefunds(records, order.id).isZero()) {
+    return calculateSale([price], ZERO, decimalPlaces);
+  }
+  const { refunds, total } = calculateOrderSale(records, order);
+  const lineRefunds = total.isZero() ? ZERO : refunds.times(price.total).over(total);
+  return calculateSale([price], lineRefunds.round(decimalPlaces), decimalPlaces);
 }
 
 /** Returns null if `cost` is unknown. */
