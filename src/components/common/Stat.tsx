@@ -1,25 +1,18 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '@/theme';
 import { Figure } from './Figure';
 import { Text } from './Text';
 
-interface Props {
-  label: string;
-  value: string;
-  /** For the one figure that a card is about. */
-  large?: boolean;
-  tone?: Tone;
-  testID?: string;
-}
+type Props = ComponentProps<typeof Figure> & { label: string };
 
 /** A label above its figure. In a wrapping row, stats share the width. */
-export function Stat({ label, value, large, tone, testID }: Props) {
+export function Stat({ label, ...figureProps }: Props) {
   return (
     <View style={styles.stat}>
       <Text variant="label" tone="quiet">
         {label}
       </Text>
-      <Figure value={value} maxVariant={large ? 'figure' : 'heading'} tone={tone} testID={testID} />
+      <Figure maxVariant="heading" {...figureProps} />
     </View>
   );
 }

@@ -8,12 +8,11 @@ import {
   type LucideIcon,
 } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common';
 import { groupOf, type MachineGroup } from '@/domain/equipment/machines';
 import type { Row } from '@/domain/records/kinds';
 import type { Tone } from '@/theme';
-import { usePowerText } from './usePowerText';
+import { useMachineSubtitle } from './useMachineSubtitle';
 
 const GROUP_STYLES: Record<MachineGroup, { icon: LucideIcon; tone: Tone }> = {
   fdm: { icon: Printer, tone: 'accent' },
@@ -25,14 +24,12 @@ const GROUP_STYLES: Record<MachineGroup, { icon: LucideIcon; tone: Tone }> = {
 };
 
 export function MachineRow({ machine, end }: { machine: Row<'machine'>; end: ReactNode }) {
-  const { t } = useTranslation('equipment');
-  const formatPower = usePowerText();
-  const group = groupOf(machine);
+  const formatSubtitle = useMachineSubtitle();
   return (
     <ListRow
-      {...GROUP_STYLES[group]}
+      {...GROUP_STYLES[groupOf(machine)]}
       title={machine.name}
-      subtitle={`${t(`group.${group}`)} · ${formatPower(machine)}`}
+      subtitle={formatSubtitle(machine)}
       end={end}
     />
   );

@@ -10,7 +10,7 @@ import { byName } from '@/domain/search';
 import { useRecords } from '@/hooks/useRecords';
 import { useAccess } from '@/hooks/useReplica';
 import { AddMachineSheet } from './AddMachineSheet';
-import { usePowerText } from './usePowerText';
+import { useMachineSubtitle } from './useMachineSubtitle';
 
 interface Props extends FrameProps {
   /** Printers of this technology; without it, any printer. */
@@ -25,7 +25,7 @@ interface Props extends FrameProps {
 
 export function MachineSelect({ tech, extras, value, onChange, suggested, ...frame }: Props) {
   const { t } = useTranslation('equipment');
-  const formatPower = usePowerText();
+  const formatSubtitle = useMachineSubtitle();
   const canAdd = useAccess().sections.includes('printers');
   const machines = useRecords(records => [...records.all('machine')].sort(byName), []);
   const [isAdding, setIsAdding] = useState(false);
@@ -41,7 +41,7 @@ export function MachineSelect({ tech, extras, value, onChange, suggested, ...fra
     .map(machine => ({
       value: machine.id,
       label: machine.name,
-      hint: `${t(`group.${groupOf(machine)}`)} · ${formatPower(machine)}`,
+      hint: formatSubtitle(machine),
     }));
   const addAction = canAdd
     ? { label: t(extras ? 'addMachine' : 'addPrinter'), onPress: () => setIsAdding(true) }

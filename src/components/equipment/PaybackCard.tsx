@@ -29,7 +29,7 @@ export function PaybackCard({ machine, onEdit }: { machine: Row<'machine'>; onEd
       ) : (
         <>
           <Stat
-            large
+            maxVariant="figure"
             label={t('page.payback')}
             value={format.percent(paybackPct)}
             testID="payback"

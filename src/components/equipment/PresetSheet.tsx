@@ -20,7 +20,7 @@ import {
 import { presetNamed, PRESETS } from '@/domain/equipment/presets';
 import { foldText, wordMatcher } from '@/domain/search';
 import { space } from '@/theme';
-import { usePowerText } from './usePowerText';
+import { useMachineSubtitle } from './useMachineSubtitle';
 
 interface Props {
   title: string;
@@ -33,7 +33,7 @@ interface Props {
 
 export function PresetSheet({ title, groups, initialGroup, suggested, onPick, onClose }: Props) {
   const { t } = useTranslation('equipment');
-  const formatPower = usePowerText();
+  const formatSubtitle = useMachineSubtitle();
   const suggestedPreset = suggested ? presetNamed(suggested, groups) : undefined;
   const [group, setGroup] = useState(suggestedPreset?.group ?? initialGroup ?? groups[0] ?? 'fdm');
   const [query, setQuery] = useState('');
@@ -81,7 +81,7 @@ export function PresetSheet({ title, groups, initialGroup, suggested, onPick, on
         <ListRow
           key={preset.machine.name}
           title={preset.machine.name}
-          subtitle={`${t(`group.${preset.group}`)} · ${formatPower(preset.machine)}`}
+          subtitle={formatSubtitle(preset.machine)}
           end={
             preset === suggestedPreset ? (
               <Badge tone="accent" label={t('presets.inFile')} />

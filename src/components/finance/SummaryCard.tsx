@@ -15,7 +15,12 @@ export function SummaryCard({ summary }: { summary: FinanceSummary }) {
   return (
     <Card>
       <Stack gap="none">
-        <Stat large label={t('revenue')} value={formatAmount(revenue)} testID="revenue" />
+        <Stat
+          maxVariant="figure"
+          label={t('revenue')}
+          value={formatAmount(revenue)}
+          testID="revenue"
+        />
         <Text variant="small" tone="quiet">
           {t('orderCount', { count: orderCount })}
         </Text>

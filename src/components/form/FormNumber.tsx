@@ -1,16 +1,11 @@
-import { useRef } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Decimal } from '@/domain/numbers/exact';
 import type { NumberRule } from '@/domain/numbers/typedNumber';
 import { DurationField } from './DurationField';
 import { NumberField } from './NumberField';
 import type { ParsedProps } from './ParsedField';
+import { useTextController } from './useTextController';
 
 interface Props<Values extends FieldValues> extends Omit<ParsedProps, 'value' | 'onChange'> {
   control: Control<Values>;
@@ -32,24 +27,24 @@ export function FormNumber<Values extends FieldValues>({
   ...rest
 }: Props<Values>) {
   const { t } = useTranslation();
-  const isTextInvalid = useRef(false);
   const blankError = required ? t('fields.required') : undefined;
-  const validate = (value: Decimal | null | undefined, values: Values) =>
-    !isTextInvalid.current && (value == null ? blankError : check?.(value, values));
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const { field, error, onFaulty } = useTextController(
+    control,
+    name,
+    ({ isTextInvalid, value, values }) =>
+      !isTextInvalid && (value == null ? blankError : check?.(value, values)),
+  );
   const props: ParsedProps = {
     ...rest,
     ref: field.ref,
     value: field.value ?? null,
-    error: fieldState.error?.message || rest.error,
+    error: error || rest.error,
     onBlur: field.onBlur,
     onChange(value) {
-      isTextInvalid.current = false;
+      onFaulty(false);
       field.onChange(value);
     },
-    onFaulty(isInvalid) {
-      isTextInvalid.current = isInvalid;
-    },
+    onFaulty,
   };
   return rule === 'duration' ? (
     <DurationField {...props} />

@@ -31,7 +31,7 @@ export function RevenueCard({ now }: { now: number }) {
       <Stack gap="none">
         <Stack row gap="none" align="flex-start">
           <Stat
-            large
+            maxVariant="figure"
             label={t('revenue.title')}
             value={format.formatStoredAmount(currentMonth.revenue)}
             testID="month-revenue"

@@ -1,9 +1,9 @@
-import { useRef } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ClientField } from '@/components/clients/ClientField';
 import { Chip, ChipRow } from '@/components/common';
 import { DayField, FieldFrame, FormText } from '@/components/form';
+import { useTextController } from '@/components/form/useTextController';
 import type { OrderDetails } from '@/domain/orders/createOrder';
 import type { LineInput } from '@/domain/orders/lines';
 import { ORDER_COLORS } from '@/domain/records/orderFields';
@@ -16,24 +16,21 @@ export interface OrderFormValues extends OrderDetails {
 
 export function OrderDetailsFields({ control }: { control: Control<OrderFormValues> }) {
   const { t } = useTranslation('orders');
-  const hasUnselectedClient = useRef(false);
-  const { field: client, fieldState: clientState } = useController({
+  const client = useTextController(
     control,
-    name: 'clientId',
-    rules: { validate: () => !hasUnselectedClient.current || t('fields.clientNotSelected') },
-  });
+    'clientId',
+    ({ isTextInvalid }) => !isTextInvalid || t('fields.clientNotSelected'),
+  );
   const { field: deadline } = useController({ control, name: 'deadline' });
   const { field: selectedColor } = useController({ control, name: 'color' });
   return (
     <>
       <ClientField
-        ref={client.ref}
-        value={client.value}
-        error={clientState.error?.message}
-        onChange={client.onChange}
-        onFaulty={isInvalid => {
-          hasUnselectedClient.current = isInvalid;
-        }}
+        ref={client.field.ref}
+        value={client.field.value}
+        error={client.error}
+        onChange={client.field.onChange}
+        onFaulty={client.onFaulty}
       />
       <DayField
         label={t('fields.deadline')}

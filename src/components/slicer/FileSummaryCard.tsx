@@ -1,13 +1,12 @@
 import { Box, Layers } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Card, Icon, Stack, Text } from '@/components/common';
+import { Card, Icon, Stack, Stat, Text } from '@/components/common';
 import { sumIfKnown } from '@/domain/numbers/exact';
 import { TECH_MATERIALS } from '@/domain/pricing/defaults';
 import type { ImportPreview } from '@/domain/slicer/importPreview';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, usePalette } from '@/theme';
-import { Figure } from './Figure';
 
 interface Props {
   fileName: string;
@@ -42,12 +41,14 @@ export function FileSummaryCard({ fileName, thumbnailUri, isMesh, preview }: Pro
           )}
         </View>
         <Stack grow>
-          <Figure
+          <Stat
+            maxVariant="title"
             label={t('printTime')}
             value={format.duration(preview.seconds)}
             testID="import-time"
           />
-          <Figure
+          <Stat
+            maxVariant="title"
             label={t(isEstimate ? `estimatedQuantity.${unit}` : `quantity.${unit}`)}
             value={totalQty === null ? t('common:unknown') : format.quantity(totalQty, unit)}
             testID="import-quantity"

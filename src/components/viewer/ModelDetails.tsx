@@ -1,8 +1,7 @@
 import { Calculator, FolderOpen } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FigureRow, IconButton, Stack, Text } from '@/components/common';
-import { Figure } from '@/components/slicer/Figure';
+import { Button, FigureRow, IconButton, Stack, Stat, Text } from '@/components/common';
 import { InfillField } from '@/components/slicer/InfillField';
 import { MeshWarnings } from '@/components/slicer/MeshWarnings';
 import { PlateChooser } from '@/components/slicer/PlateChooser';
@@ -75,7 +74,8 @@ export function ModelDetails({ file, summary, onSend }: Props) {
       <Stack row gap="xl" align="flex-start">
         <InfillField value={file.infillPct} onInvalidChange={setIsInfillInvalid} />
         <Stack gap="none" grow>
-          <Figure
+          <Stat
+            maxVariant="title"
             label={t('slicer:estimatedQuantity.g')}
             value={grams === null ? t('common:unknown') : format.quantity(grams, 'g')}
             testID="model-weight"

@@ -1,15 +1,14 @@
 import type { Change } from '../records/change';
 import { KINDS, type AnyRow, type KindSpec } from '../records/kinds';
 import { fieldOf, isMoneyKind } from '../records/validate';
+import { isUseOrWaste } from '../stock/entry';
 import type { Member } from './reading';
 import { hasAnySection, type Access } from './sections';
 
 type Values = Record<string, unknown>;
 
-const isDeduction = (entry: Values) => entry.type === 'use' || entry.type === 'waste';
-
 function isCausedByOrder(entry: Values): boolean {
-  return isDeduction(entry)
+  return isUseOrWaste(entry)
     ? Boolean(entry.orderId ?? entry.productionId)
     : entry.type === 'receipt' && Boolean(entry.productionId);
 }
@@ -25,7 +24,7 @@ function mayChangeStockRecord(access: Access, change: Change, row: AnyRow | unde
     return false;
   }
   if (op === 'create') {
-    return isDeduction(fields)
+    return isUseOrWaste(fields)
       ? hasAnySection(access, ['orders', 'printers'])
       : hasOrders && isCausedByOrder(fields);
   }

@@ -1,5 +1,5 @@
-import { exact, type Numeric } from '../numbers/exact';
-import { blankCalculation, jobOf } from '../pricing/calculation';
+import { exact } from '../numbers/exact';
+import { blankCalculation, buildStockLine, jobOf } from '../pricing/calculation';
 import type { Job, Source } from '../records/calculationFields';
 import { keyedEntries } from '../records/keyedEntries';
 import type { Row } from '../records/kinds';
@@ -38,10 +38,6 @@ export function getModelSource(records: Records, model: Model | undefined): Sour
   return template ? { kind: 'template', id: template.id } : null;
 }
 
-function buildStockLine(item: Item, qty: Numeric): Job['materials'][number] {
-  return { itemId: item.id, name: item.name, unit: item.unit, qty: exact(qty).toDecimal() };
-}
-
 /**
  * Returns the job that makes `quantity` pieces of a model. Its components supply the stock; its
  * template supplies machines, labor, extras with a fixed amount and per-order stock extras.
@@ -56,14 +52,16 @@ export function buildModelJob(records: Records, modelId: string, quantity: numbe
   );
   const materials = components
     .filter(({ item }) => isMaterial(item.category))
-    .map(({ item, qty }) => buildStockLine(item, exact(qty).times(baseJob.piecesPerPlate)));
+    .map(({ item, qty }) =>
+      buildStockLine(item, exact(qty).times(baseJob.piecesPerPlate).toDecimal()),
+    );
   const componentExtras = components
     .filter(({ item }) => !isMaterial(item.category))
     .map(({ item, qty }): Job['extras'][number] => ({
       key: `component~${item.id}`,
       kind: item.category === 'packaging' ? 'packaging' : 'consumables',
       per: 'piece',
-      stock: buildStockLine(item, qty),
+      stock: buildStockLine(item, exact(qty).toDecimal()),
     }));
   const templateExtras = baseJob.extras.filter(extra => !extra.stock || extra.per === 'order');
   return {
@@ -89,7 +87,7 @@ export function buildStockSaleJob(records: Records, itemId: string, quantity: nu
   return {
     ...jobOf(records, blankCalculation()),
     quantity,
-    materials: [buildStockLine(item, 1)],
+    materials: [buildStockLine(item, '1')],
     extras: templateExtras.filter(extra => isSaleExtra(extra) && !extra.stock),
   };
 }

@@ -20,7 +20,7 @@ export function isPrinterGroup(group: MachineGroup): group is Tech {
   return group === 'fdm' || group === 'sla';
 }
 
-export function groupOf({ type, tech }: Fields<'machine'>): MachineGroup {
+export function groupOf({ type, tech }: MachineDraft): MachineGroup {
   return type === 'printer' ? (tech ?? 'fdm') : type;
 }
 

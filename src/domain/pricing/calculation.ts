@@ -1,7 +1,7 @@
 import { exact } from '../numbers/exact';
 import { LABOR_KINDS, type Job, type Tech } from '../records/calculationFields';
 import { keyedEntries } from '../records/keyedEntries';
-import type { Fields } from '../records/kinds';
+import type { Fields, Row } from '../records/kinds';
 import type { Records } from '../records/records';
 
 /** The fields of a draft or a template. */
@@ -21,9 +21,13 @@ export function blankCalculation(tech: Tech = 'fdm'): Calculation {
   };
 }
 
-function buildStockLine(records: Records, itemId: string | null, qty: string | null) {
+export function buildStockLine(item: Row<'item'>, qty: string): Job['materials'][number] {
+  return { itemId: item.id, name: item.name, unit: item.unit, qty };
+}
+
+function resolveStockLine(records: Records, itemId: string | null, qty: string | null) {
   const item = records.get('item', itemId);
-  return item && qty !== null ? { itemId: item.id, name: item.name, unit: item.unit, qty } : null;
+  return item && qty !== null ? buildStockLine(item, qty) : null;
 }
 
 /** What a calculation asks to be made. Lines that are not filled in are left out. */
@@ -39,7 +43,7 @@ export function jobOf(records: Records, calculation: Calculation): Job {
     piecesPerPlate,
     fullPlates,
     materials: keyedEntries(calculation, 'material').flatMap(
-      ([, line]) => buildStockLine(records, line.itemId, line.qty) ?? [],
+      ([, line]) => resolveStockLine(records, line.itemId, line.qty) ?? [],
     ),
     machines: machineLines.flatMap(({ machineId, seconds }) => {
       const machine = records.get('machine', machineId);
@@ -57,7 +61,7 @@ export function jobOf(records: Records, calculation: Calculation): Job {
       key,
       kind: line.kind,
       per: line.per,
-      stock: buildStockLine(records, line.itemId, line.qty ?? '0'),
+      stock: resolveStockLine(records, line.itemId, line.qty ?? '0'),
     })),
   };
 }

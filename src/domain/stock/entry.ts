@@ -3,7 +3,7 @@ import type { Records } from '../records/records';
 
 export type Entry = Row<'entry'>;
 
-export function isUseOrWaste(entry: Entry): boolean {
+export function isUseOrWaste(entry: { type?: unknown }): boolean {
   return entry.type === 'use' || entry.type === 'waste';
 }
 

@@ -9,7 +9,7 @@ export function getActiveSlot(workshops: Workshops): Slot | undefined {
 
 /** Returns the slot that belongs to no account, if there is one. */
 export function findLocalSlot(workshops: Workshops): Slot | undefined {
-  return workshops.current.getState().slots.find(slot => slot.account === null);
+  return findAccountSlot(workshops.current.getState().slots, null);
 }
 
 export function listUserSlots(workshops: Workshops, userId: string): Slot[] {
